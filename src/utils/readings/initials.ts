@@ -1,0 +1,17 @@
+import { string } from 'yup';
+
+const INITIALS = /^\p{L}{1,4}$/u;
+
+/** Returns the stored form of typed initials: "j.m." becomes "JM". */
+export function normalizeInitials(text: string): string {
+  return text.replace(/[\s.]/g, '').toUpperCase().normalize('NFC');
+}
+
+export function areInitialsValid(text: string): boolean {
+  return INITIALS.test(normalizeInitials(text));
+}
+
+/** Validates typed text. Store the result of `normalizeInitials`. */
+export const initialsSchema = string().test('initials', 'Enter initials, 1 to 4 letters', (text) =>
+  areInitialsValid(text ?? ''),
+);
