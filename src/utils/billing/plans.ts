@@ -1,0 +1,17 @@
+export interface Plan {
+  /** The same in both stores. The server's `billing/plans.py` must list it too. */
+  productId: string;
+  /** Members per property, besides the owner. */
+  seatCount: number;
+}
+
+/** In ascending order of seats. */
+export const PLANS: readonly Plan[] = [
+  { productId: 'app.clearwell.pro', seatCount: 0 },
+  { productId: 'app.clearwell.pro.seats5', seatCount: 5 },
+  { productId: 'app.clearwell.pro.seats25', seatCount: 25 },
+];
+
+export function findPlan(productId: string | null): Plan | undefined {
+  return PLANS.find((plan) => plan.productId === productId);
+}
