@@ -1,0 +1,73 @@
+import json
+from base64 import b64decode
+from datetime import UTC, datetime
+from pathlib import Path
+from uuid import uuid4
+
+import jwt
+import pytest
+from cryptography import x509
+from cryptography.hazmat.primitives.hashes import SHA256
+
+from clearwell.billing.apple_jws import verify_chain
+from clearwell.billing.purchases import InvalidReceiptError
+from dev.server.app_store_signer import AppStoreSigner, build_transaction, to_epoch_ms
+
+PURCHASED_AT = datetime(2027, 3, 1, 9, 40, tzinfo=UTC)
+TRANSACTION = build_transaction("app.clearwell.pro", uuid4(), PURCHASED_AT)
+SIGNER = AppStoreSigner()
+FORGER = AppStoreSigner("Forger")
+
+
+def replace_payload(token, payload):
+    header, _, signature = token.split(".")
+    return f"{header}.{SIGNER.sign_payload(payload).split('.')[1]}.{signature}"
+
+
+INVALID_TOKENS = {
+    "not a JWS": "receipt",
+    "other root": FORGER.sign_payload(TRANSACTION),
+    "other chain with our root appended": FORGER.sign_payload(TRANSACTION, [*FORGER.x5c[:2], SIGNER.x5c[2]]),
+    "other leaf under our intermediate": FORGER.sign_payload(TRANSACTION, [FORGER.x5c[0], *SIGNER.x5c[1:]]),
+    "our chain with another key": FORGER.sign_payload(TRANSACTION, SIGNER.x5c),
+    "altered payload": replace_payload(
+        SIGNER.sign_payload(TRANSACTION), TRANSACTION | {"productId": "app.clearwell.pro.seats25"}
+    ),
+    "unsigned": jwt.encode(TRANSACTION, None, algorithm="none", headers={"x5c": SIGNER.x5c}),
+    "HS256": jwt.encode(TRANSACTION, SIGNER.x5c[0], algorithm="HS256", headers={"x5c": SIGNER.x5c}),
+    "two certificates": SIGNER.sign_payload(TRANSACTION, SIGNER.x5c[:2]),
+    "malformed certificates": SIGNER.sign_payload(TRANSACTION, ["abc", "é", ""]),
+    "leaf without marker": AppStoreSigner(leaf_oid=None).sign_payload(TRANSACTION),
+    "intermediate without marker": AppStoreSigner(intermediate_oid=None).sign_payload(TRANSACTION),
+    "signed after the certificate expired": SIGNER.sign_payload(
+        TRANSACTION | {"signedDate": to_epoch_ms(datetime(2050, 1, 1, tzinfo=UTC))}
+    ),
+    "signed in the year 1": SIGNER.sign_payload(TRANSACTION | {"signedDate": "0001-01-01T00:00:00+14:00"}),
+    "other app": SIGNER.sign_payload(TRANSACTION | {"bundleId": "com.example.other"}),
+    "unknown product": SIGNER.sign_payload(TRANSACTION | {"productId": "app.clearwell.coins"}),
+    "Xcode environment": SIGNER.sign_payload(TRANSACTION | {"environment": "Xcode"}),
+    "no expiry": SIGNER.sign_payload(TRANSACTION | {"expiresDate": None}),
+}
+
+
+def test_transaction_dates_are_epoch_milliseconds():
+    purchase = SIGNER.create_app_store().verify_transaction(SIGNER.sign_payload(TRANSACTION))
+
+    assert purchase.expires_at == datetime(2027, 3, 31, 9, 40, tzinfo=UTC)
+
+
+@pytest.mark.parametrize("case", INVALID_TOKENS)
+def test_invalid_transaction_is_refused(case):
+    with pytest.raises(InvalidReceiptError):
+        SIGNER.create_app_store().verify_transaction(INVALID_TOKENS[case])
+
+
+def test_apples_production_chain_is_accepted():
+    fixture_path = Path(__file__).parents[1] / "fixtures" / "apple_certificate_chain.json"
+    x5c = json.loads(fixture_path.read_text())["x5c"]
+    leaf, _, root = (x509.load_der_x509_certificate(b64decode(item)) for item in x5c)
+
+    public_key = verify_chain(x5c, root, datetime(2023, 4, 12, tzinfo=UTC))
+
+    assert root.fingerprint(SHA256()).hex().startswith("63343abfb89a6a03ebb57e9b3f5fa7be")
+    assert public_key == leaf.public_key()
