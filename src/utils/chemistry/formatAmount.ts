@@ -84,6 +84,14 @@ export function roundAmount(
   return (Math.floor(maxValue * factor + ROUNDING_TOLERANCE) / factor) * baseAmount;
 }
 
+/** Returns the smallest displayable base amount that is at least `amountBase`. */
+export function roundAmountUp(amountBase: number, unit: BaseUnit, units: UnitSystem): number {
+  const { baseAmount } = convertToDisplayAmount(amountBase, unit, units).displayUnit;
+  const value = amountBase / baseAmount;
+  const factor = 10 ** countDecimals(value);
+  return (Math.ceil(value * factor - ROUNDING_TOLERANCE) / factor) * baseAmount;
+}
+
 /** Returns "9.6 oz", "1.34 gal" or "272 g". */
 export function formatAmount(amountBase: number, unit: BaseUnit, units: UnitSystem): string {
   const { text, displayUnit } = convertToDisplayAmount(amountBase, unit, units);

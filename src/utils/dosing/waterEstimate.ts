@@ -1,0 +1,115 @@
+import { calculateAmountPerPpm, calculateChanges } from '../chemistry/dose';
+import { affectsPh, applyChanges, predictPh } from '../chemistry/equilibrium';
+import type { Water } from '../chemistry/water';
+import { PARAMETER_IDS } from '../records/parameters';
+import type { Addition, Bounds, LatestValue, ParameterId, Reading } from '../records/types';
+import { DAY_MS } from '../time/localTime';
+import type { BoundedWater, DosingContext, Measurements } from './types';
+
+/** An older value counts as not measured. This also bounds the months of additions that a dose needs. */
+export const MAX_MEASUREMENT_AGE_DAYS = 90;
+
+export interface WaterEstimate extends BoundedWater {
+  /** The additions that changed each value since it was measured. */
+  countedAdditions: Partial<Record<ParameterId, Addition[]>>;
+}
+
+/** Returns the values of `reading`, completed by the pool's `latestValues`, without those that are too old. */
+export function collectMeasurements(
+  latestValues: Measurements,
+  reading: Reading | null,
+  nowMs: number,
+): Measurements {
+  const measurements: Measurements = {};
+  for (const parameterId of PARAMETER_IDS) {
+    const measurement = (reading && getMeasurement(reading, parameterId)) ?? latestValues[parameterId];
+    if (measurement && nowMs - Date.parse(measurement.takenAt) <= MAX_MEASUREMENT_AGE_DAYS * DAY_MS) {
+      measurements[parameterId] = measurement;
+    }
+  }
+  return measurements;
+}
+
+function getMeasurement(reading: Reading, parameterId: ParameterId): LatestValue | null {
+  const { id: readingId, takenAt, utcOffsetMinutes, bounds, [parameterId]: value } = reading;
+  return value === null
+    ? null
+    : { value, bound: bounds[parameterId] ?? null, readingId, takenAt, utcOffsetMinutes };
+}
+
+/** An addition that is attached to a reading follows it, even if both were stamped in the same minute. */
+export function isAddedAfter(
+  addition: Addition,
+  measurement: Pick<LatestValue, 'readingId' | 'takenAt'>,
+): boolean {
+  return addition.readingId === measurement.readingId || addition.addedAt >= measurement.takenAt;
+}
+
+/** Returns the absolute change of the product's main parameter. */
+export function calculateAdditionPpm(addition: Addition, volumeGallons: number): number {
+  const { productId, strengthPercent, amountBase } = addition;
+  return amountBase / calculateAmountPerPpm({ productId, strengthPercent, volumeGallons });
+}
+
+/**
+ * Returns the inputs of the pH model. A buffer that is only known to be below a limit may be far lower,
+ * and a dose for the limit would overshoot. So such a TA is unknown, and such a CYA or borate counts as 0.
+ */
+export function getPhModelWater({ water, bounds }: BoundedWater): Water {
+  return {
+    ...water,
+    ...(bounds.ta === 'below' && { ta: null }),
+    ...(bounds.cya === 'below' && { cya: 0 }),
+    ...(bounds.borate === 'below' && { borate: 0 }),
+  };
+}
+
+export function getMeasuredWater(measurements: Measurements): BoundedWater {
+  const water: Water = {};
+  const bounds: Bounds = {};
+  for (const [parameterId, { value, bound }] of Object.entries(measurements) as [
+    ParameterId,
+    LatestValue,
+  ][]) {
+    water[parameterId] = value;
+    if (bound) {
+      bounds[parameterId] = bound;
+    }
+  }
+  return { water, bounds };
+}
+
+/** Returns the water now: each measured value plus the effect of every addition since that measurement. */
+export function estimateWater({
+  measurements,
+  additions,
+  pool,
+}: Pick<DosingContext, 'measurements' | 'additions' | 'pool'>): WaterEstimate {
+  const measured = getMeasuredWater(measurements);
+  const { bounds } = measured;
+  const countedAdditions: WaterEstimate['countedAdditions'] = {};
+  let { water } = measured;
+
+  function countAddition(addition: Addition, parameterId: ParameterId): boolean {
+    const measurement = measurements[parameterId];
+    const isCounted = measurement !== undefined && isAddedAfter(addition, measurement);
+    if (isCounted) {
+      (countedAdditions[parameterId] ??= []).push(addition);
+    }
+    return isCounted;
+  }
+
+  for (const addition of additions) {
+    const changePpm = calculateAdditionPpm(addition, pool.volumeGallons);
+    if (affectsPh(addition.productId) && countAddition(addition, 'ph')) {
+      water = { ...water, ph: predictPh(getPhModelWater({ water, bounds }), addition.productId, changePpm) };
+    }
+    const changes = Object.entries(calculateChanges(addition.productId, changePpm)).filter(([parameterId]) =>
+      countAddition(addition, parameterId as ParameterId),
+    );
+    if (changes.length > 0) {
+      water = applyChanges(water, Object.fromEntries(changes));
+    }
+  }
+  return { water, bounds, countedAdditions };
+}
