@@ -62,8 +62,8 @@ textarea {
 }
 
 .html-viewer {
-  flex: 1;
-  width: 100%;
+  position: absolute;
+  transform-origin: top left;
   border: 0;
   background: #ffffff;
   color-scheme: light;

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { createPdfRendererPlugin } from './plugins/pdfRenderer.ts';
-import { createWorkletsPlugin } from './plugins/worklets.ts';
+import { createPdfRendererPlugin } from './plugins/pdfRenderer.mts';
+import { createWorkletsPlugin } from './plugins/worklets.mts';
 
 const root = import.meta.dirname;
 

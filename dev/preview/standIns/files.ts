@@ -4,7 +4,7 @@ function createLocalFile(blob: Blob, fileName: string): LocalFile {
   return { uri: URL.createObjectURL(blob), fileName, mimeType: blob.type };
 }
 
-/** A page cannot print to a file, so the preview's server does it: see `plugins/pdfRenderer.ts`. */
+/** A page cannot print to a file, so the preview's server does it: see `plugins/pdfRenderer.mts`. */
 export const pdfExporter: PdfExporter = {
   async renderPdf({ html, fileName, paperSize }) {
     const response = await fetch(`/render-pdf?paperSize=${paperSize}`, { method: 'POST', body: html });

@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { Connect, Plugin } from 'vite';
-import { findChromium } from '../../scripts/chromium.ts';
+import { findChromium } from '../../scripts/chromium.mts';
 
 async function printToPdf(html: string, format: string): Promise<Buffer> {
   const { chromium } = await import('@playwright/test');
