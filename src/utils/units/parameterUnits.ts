@@ -37,10 +37,19 @@ export function getUnitLabel(parameterId: ParameterId, units: UnitSystem): strin
   return getDisplayUnit(parameterId, units).label;
 }
 
+export function convertToExactDisplayValue(
+  parameterId: ParameterId,
+  value: number,
+  units: UnitSystem,
+): number {
+  const { factor, offset } = getDisplayUnit(parameterId, units);
+  return (value + offset) * factor;
+}
+
 /** Converts a stored value to the display unit, rounded as it is displayed. */
 export function convertToDisplayValue(parameterId: ParameterId, value: number, units: UnitSystem): number {
-  const { factor, offset, maxDecimals } = getDisplayUnit(parameterId, units);
-  return roundTo((value + offset) * factor, maxDecimals);
+  const { maxDecimals } = getDisplayUnit(parameterId, units);
+  return roundTo(convertToExactDisplayValue(parameterId, value, units), maxDecimals);
 }
 
 export function convertToStoredValue(parameterId: ParameterId, value: number, units: UnitSystem): number {

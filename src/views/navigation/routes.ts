@@ -1,12 +1,7 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-
-/** Identifies a reading: its shard is `poolId` and `month` (`YYYY-MM`). */
-export interface ReadingLocator {
-  poolId: string;
-  month: string;
-  readingId: string;
-}
+import type { ReadingLocator } from '../../utils/readings/readingLocator';
 
 export type PropertiesStackParamList = {
   Properties: undefined;
@@ -59,3 +54,20 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
   RootStackParamList,
   Name
 >;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<'Tabs'>
+>;
+
+export type PropertiesScreenProps<Name extends keyof PropertiesStackParamList> = CompositeScreenProps<
+  StackScreenProps<PropertiesStackParamList, Name>,
+  TabScreenProps<'PropertiesTab'>
+>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation types `useNavigation` through this declaration. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

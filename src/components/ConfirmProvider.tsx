@@ -1,0 +1,87 @@
+import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+import Modal from 'react-native-modal';
+import { ConfirmContext, type ConfirmRequest } from '../hooks/useConfirm';
+import { Button } from './Button';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { RADII, SPACING } from './theme/tokens';
+import { createThemedStyles, useColors } from './theme/useTheme';
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const resolveRequest = useRef<((isConfirmed: boolean) => void) | null>(null);
+
+  const confirm = useCallback((newRequest: ConfirmRequest) => {
+    resolveRequest.current?.(false);
+    setRequest(newRequest);
+    setIsVisible(true);
+    return new Promise<boolean>((resolve) => {
+      resolveRequest.current = resolve;
+    });
+  }, []);
+
+  function closeDialog(isConfirmed: boolean): void {
+    setIsVisible(false);
+    resolveRequest.current?.(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && (
+        <Modal
+          isVisible={isVisible}
+          aria-label={request.title}
+          onBackdropPress={() => closeDialog(false)}
+          onBackButtonPress={() => closeDialog(false)}
+          animationIn="fadeIn"
+          animationOut="fadeOut"
+          animationInTiming={150}
+          animationOutTiming={100}
+          backdropTransitionOutTiming={1}
+          backdropColor={colors.scrim}
+          backdropOpacity={0.55}
+          statusBarTranslucent
+          style={styles.modal}
+        >
+          <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+            <Column gap="sm">
+              <Text role="heading" variant="value">
+                {request.title}
+              </Text>
+              <Text color="textMuted">{request.message}</Text>
+            </Column>
+            <Column gap="sm">
+              <Button
+                label={request.confirmLabel}
+                variant={request.isDestructive ? 'danger' : 'primary'}
+                onPress={() => closeDialog(true)}
+              />
+              <Button
+                label={request.cancelLabel ?? 'Cancel'}
+                variant="outline"
+                onPress={() => closeDialog(false)}
+              />
+            </Column>
+          </ScrollView>
+        </Modal>
+      )}
+    </ConfirmContext>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  modal: { alignItems: 'center', marginHorizontal: SPACING.xl, marginVertical: 2 * SPACING.xl },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 380,
+    borderRadius: RADII.hero,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACING.xl, padding: SPACING.xl },
+}));

@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from './theme/tokens';
+import { useColors } from './theme/useTheme';
+
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  size?: number;
+  color?: ColorName;
+  strokeWidth?: number;
+}
+
+/** A decorative icon: screen readers skip it. */
+export function Icon({
+  source: Source,
+  size = 20,
+  color = 'text',
+  strokeWidth = 2,
+}: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Source size={size} color={colors[color]} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

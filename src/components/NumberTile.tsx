@@ -1,0 +1,137 @@
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Row } from './Stack';
+import { getMaxFontScale, Text } from './Text';
+import { RADII, SPACING, TEXT_STYLES } from './theme/tokens';
+import { createThemedStyles, useColors } from './theme/useTheme';
+
+const PLACEHOLDER = '–';
+
+interface NumberTileProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  unit?: string;
+  /** Shown before the value: the "<" or ">" of a test-kit bound. */
+  prefix?: string;
+  tone?: 'neutral' | 'success' | 'danger';
+  /** Shown to the right of the label. */
+  status?: ReactNode;
+  /** A string, or a control such as a link. `error` replaces it. */
+  hint?: ReactNode;
+  error?: string | null;
+  ref?: Ref<TextInput | null>;
+}
+
+/** A large numeric input. It fills its share of a `Row`, and a tap anywhere on it focuses the input. */
+export function NumberTile(props: NumberTileProps): ReactElement {
+  const {
+    label,
+    value,
+    unit,
+    prefix,
+    tone = 'neutral',
+    status,
+    hint,
+    error,
+    ref,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
+      style={[styles.tile, styles[tone], isFocused && styles.focused, !!error && styles.invalid]}
+    >
+      <Row gap="xs" justify="space-between" wrap>
+        <Text aria-hidden variant="label" style={styles.label}>
+          {label}
+        </Text>
+        {status}
+      </Row>
+      <Row gap="none">
+        {prefix !== undefined && <Text variant="fieldValue">{prefix}</Text>}
+        <View style={styles.inputArea}>
+          {/* An invisible copy of the value positions the unit, because an input cannot size itself to its text. */}
+          <Text aria-hidden variant="fieldValue" color="transparent" numberOfLines={1}>
+            {value || PLACEHOLDER}
+          </Text>
+          <Text aria-hidden variant="secondary" color="textMuted" numberOfLines={1}>
+            {unit}
+          </Text>
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            aria-disabled={inputProps.editable === false}
+            accessibilityHint={unit}
+            value={value}
+            keyboardType="decimal-pad"
+            returnKeyType="done"
+            maxLength={10}
+            selectTextOnFocus
+            placeholder={isFocused ? '' : PLACEHOLDER}
+            placeholderTextColor={colors.textMuted}
+            selectionColor={colors.water}
+            cursorColor={colors.primary}
+            maxFontSizeMultiplier={getMaxFontScale('fieldValue')}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[StyleSheet.absoluteFill, styles.input]}
+            {...inputProps}
+          />
+        </View>
+      </Row>
+      <TileFooter hint={hint} error={error} />
+    </Pressable>
+  );
+}
+
+function TileFooter({ hint, error }: Pick<NumberTileProps, 'hint' | 'error'>): ReactNode {
+  if (error) {
+    return (
+      <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
+        {error}
+      </Text>
+    );
+  }
+  return typeof hint === 'string' ? (
+    <Text variant="caption" color="textMuted">
+      {hint}
+    </Text>
+  ) : (
+    hint
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 13,
+    paddingVertical: 9,
+    borderWidth: 1,
+    borderRadius: RADII.field,
+  },
+  neutral: { backgroundColor: colors.surface, borderColor: colors.border },
+  success: { backgroundColor: colors.successContainer, borderColor: colors.successContainer },
+  danger: { backgroundColor: colors.dangerContainer, borderColor: colors.dangerContainer },
+  focused: { paddingHorizontal: 12, paddingVertical: 8, borderWidth: 2, borderColor: colors.primary },
+  invalid: { paddingHorizontal: 12, paddingVertical: 8, borderWidth: 2, borderColor: colors.danger },
+  label: { flexShrink: 1 },
+  inputArea: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs, overflow: 'hidden' },
+  input: { ...TEXT_STYLES.fieldValue, lineHeight: undefined, width: '100%', padding: 0, color: colors.text },
+}));

@@ -1,0 +1,45 @@
+import { useEffect, useMemo, useState } from 'react';
+import { selectServerOffsetMs } from '../store/sync/selectors';
+import type { TimeContext } from '../utils/time/formatTime';
+import { useAppSelector } from './useAppStore';
+import { usePlatform } from './usePlatform';
+
+const DEFAULT_INTERVAL_MS = 30_000;
+
+/** Returns a function that reads the server-corrected time. Use it to stamp a record. */
+export function useCorrectedClock(): () => TimeContext['now'] {
+  const { clock } = usePlatform();
+  const serverOffsetMs = useAppSelector(selectServerOffsetMs);
+  return useMemo(
+    () => () => {
+      const at = clock.now() + serverOffsetMs;
+      return { at, utcOffsetMinutes: clock.getUtcOffsetMinutes(at) };
+    },
+    [clock, serverOffsetMs],
+  );
+}
+
+/** Returns the server-corrected time for display. It advances every `intervalMs`, and on return to the foreground. */
+export function useTimeContext(intervalMs = DEFAULT_INTERVAL_MS): TimeContext {
+  const { clock, lifecycle, locale } = usePlatform();
+  const serverOffsetMs = useAppSelector(selectServerOffsetMs);
+  const [deviceNowMs, setDeviceNowMs] = useState(() => clock.now());
+
+  useEffect(() => {
+    const updateNow = (): void => setDeviceNowMs(clock.now());
+    const interval = setInterval(updateNow, intervalMs);
+    const unsubscribe = lifecycle.subscribe(updateNow);
+    return () => {
+      clearInterval(interval);
+      unsubscribe();
+    };
+  }, [clock, lifecycle, intervalMs]);
+
+  return useMemo(() => {
+    const at = deviceNowMs + serverOffsetMs;
+    return {
+      now: { at, utcOffsetMinutes: clock.getUtcOffsetMinutes(at) },
+      uses24HourClock: locale.uses24HourClock(),
+    };
+  }, [clock, locale, deviceNowMs, serverOffsetMs]);
+}
