@@ -131,3 +131,11 @@ export function buildReadingContent(
     note: values.note === original?.note ? original.note : values.note.trim(),
   };
 }
+
+export function isReadingUnchanged(original: ReadingContent, content: ReadingContent): boolean {
+  const keys = [...PARAMETER_IDS, ...CHECK_IDS, 'takenAt', 'utcOffsetMinutes', 'initials', 'note'] as const;
+  return (
+    keys.every((key) => original[key] === content[key]) &&
+    PARAMETER_IDS.every((parameterId) => original.bounds[parameterId] === content.bounds[parameterId])
+  );
+}

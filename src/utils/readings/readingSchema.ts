@@ -2,13 +2,18 @@ import { type AnyObjectSchema, mixed, object, string } from 'yup';
 import { PARAMETER_IDS } from '../records/parameters';
 import type { ParameterId } from '../records/types';
 import { initialsSchema } from './initials';
-import { parseReadingField, type ReadingFormContext, type ReadingTime } from './readingForm';
+import {
+  parseReadingField,
+  type ReadingFormContext,
+  type ReadingFormValues,
+  type ReadingTime,
+} from './readingForm';
 import { FUTURE_TOLERANCE_MS } from './readingTime';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
-/** The error path of the rule that a reading has at least one value. */
-export const MEASUREMENTS_PATH = 'measurements';
+/** `measurements` is the error of a reading that has no value at all. */
+export type ReadingFormErrors = Partial<Record<keyof ReadingFormValues | 'measurements', string>>;
 
 function createParameterSchema(parameterId: ParameterId, context: ReadingFormContext) {
   return string().test('parameter', (_text, { parent, createError }) => {
@@ -21,7 +26,7 @@ function createParameterSchema(parameterId: ParameterId, context: ReadingFormCon
 export function createReadingSchema(context: ReadingFormContext, getNowMs: () => number): AnyObjectSchema {
   return object({
     ...Object.fromEntries(PARAMETER_IDS.map((id) => [id, createParameterSchema(id, context)])),
-    [MEASUREMENTS_PATH]: mixed().test('hasValue', 'Enter at least one test result', (_value, { parent }) =>
+    measurements: mixed().test('hasValue', 'Enter at least one test result', (_value, { parent }) =>
       PARAMETER_IDS.some((parameterId) => Boolean(parent[parameterId]?.trim())),
     ),
     time: mixed<ReadingTime>()

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { FieldError } from '../TextField';
+
+export function SaveFailedNotice(): ReactElement {
+  return <FieldError message="Couldn’t save on this phone. Your entries are still here, so try again." />;
+}

@@ -1,0 +1,104 @@
+import { type ReactElement, useCallback } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Section } from '../../components/Section';
+import { Column, Row } from '../../components/Stack';
+import type { PoolContext } from '../../hooks/usePoolContext';
+import type { RecordForm } from '../../hooks/useRecordForm';
+import { describeField } from '../../utils/readings/fieldHints';
+import {
+  type ReadingFormContext,
+  type ReadingFormValues,
+  toggleTotalChlorine,
+} from '../../utils/readings/readingForm';
+import { type ParameterGroup, PARAMETERS } from '../../utils/records/parameters';
+import type { ParameterId } from '../../utils/records/types';
+import { ParameterField } from './ParameterField';
+import type { InputControls, InputId } from './useInputFocus';
+
+const GROUP_TITLES: [ParameterGroup, string][] = [
+  ['everyTest', 'Every test'],
+  ['balance', 'Water balance'],
+  ['equipment', 'Equipment'],
+];
+
+/** Window widths, divided by the text scale. */
+const MIN_TWO_COLUMN_WIDTH = 290;
+const MIN_STATUS_LABEL_WIDTH = 370;
+
+interface ParameterSectionsProps extends InputControls {
+  parameterIds: ParameterId[];
+  formik: RecordForm<ReadingFormValues>['formik'];
+  formContext: ReadingFormContext;
+  context: PoolContext;
+  activeInputId: InputId | null;
+}
+
+function splitIntoRows(parameterIds: ParameterId[], columnCount: number): ParameterId[][] {
+  const rowCount = Math.ceil(parameterIds.length / columnCount);
+  return Array.from({ length: rowCount }, (_, index) =>
+    parameterIds.slice(index * columnCount, (index + 1) * columnCount),
+  );
+}
+
+export function ParameterSections(props: ParameterSectionsProps): ReactElement[] {
+  const { parameterIds, formik, formContext, context, activeInputId, ...controls } = props;
+  const { values, errors, submitCount, setFieldValue, setValues } = formik;
+  const { focusInput } = controls;
+  const { width, fontScale } = useWindowDimensions();
+  const isEditable = context.role !== 'viewer';
+  const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+
+  const changeField = useCallback(
+    (id: ParameterId, text: string) => void setFieldValue(id, text),
+    [setFieldValue],
+  );
+  const toggleTotal = useCallback(() => {
+    void setValues((current) => toggleTotalChlorine(current, formContext));
+    focusInput('cc');
+  }, [setValues, formContext, focusInput]);
+
+  function renderField(parameterId: ParameterId): ReactElement {
+    const index = parameterIds.indexOf(parameterId);
+    // "8" on the way to "82" is not yet a mistake.
+    const isErrorVisible = submitCount > 0 || activeInputId !== parameterId;
+    return (
+      <ParameterField
+        key={parameterId}
+        {...controls}
+        {...describeField(parameterId, values, {
+          ...formContext,
+          ranges: context.ranges,
+          summary: context.summary,
+        })}
+        parameterId={parameterId}
+        text={values[parameterId]}
+        error={isErrorVisible ? errors[parameterId] : undefined}
+        nextInputId={parameterIds[index + 1] ?? 'note'}
+        isTotalChlorine={parameterId === 'cc' && values.isTotalChlorine}
+        hasStatusLabel={columnCount === 1 || width / fontScale >= MIN_STATUS_LABEL_WIDTH}
+        hasAutoFocus={isEditable && !formContext.original && index === 0}
+        isEditable={isEditable}
+        onChange={changeField}
+        onToggleTotalChlorine={toggleTotal}
+      />
+    );
+  }
+
+  return GROUP_TITLES.flatMap(([group, title]) => {
+    const rows = splitIntoRows(
+      parameterIds.filter((id) => PARAMETERS[id].group === group),
+      columnCount,
+    );
+    return rows.length === 0 ? (
+      []
+    ) : (
+      <Section key={group} title={title}>
+        <Column>
+          {rows.map((row) => (
+            <Row key={row[0]}>{row.map(renderField)}</Row>
+          ))}
+        </Column>
+      </Section>
+    );
+  });
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { Row } from '../../components/Stack';
+import { FieldError } from '../../components/TextField';
+import type { RecordForm } from '../../hooks/useRecordForm';
+import { areInitialsValid } from '../../utils/readings/initials';
+import type { ReadingFormValues } from '../../utils/readings/readingForm';
+import { splitBound, toggleBound } from '../../utils/readings/readingInput';
+import type { ReadingFormErrors } from '../../utils/readings/readingSchema';
+import type { Bound, ParameterId } from '../../utils/records/types';
+import { InitialsField } from './InitialsField';
+import { KeyboardToolbar } from './KeyboardToolbar';
+import type { InputControls, InputId } from './useInputFocus';
+
+interface ReadingFooterProps extends InputControls {
+  form: RecordForm<ReadingFormValues>;
+  parameterIds: ParameterId[];
+  activeInputId: InputId | null;
+  isEdit: boolean;
+  isEditable: boolean;
+  isKeyboardVisible: boolean;
+}
+
+export function ReadingFooter(props: ReadingFooterProps): ReactElement {
+  const { form, parameterIds, activeInputId, isEdit, isEditable, focusInput } = props;
+  const { values, submitCount, setFieldValue } = form.formik;
+  const errors: ReadingFormErrors = submitCount > 0 ? form.formik.errors : {};
+  const inputIds: InputId[] = [...parameterIds, 'note'];
+  const activeIndex = inputIds.findIndex((inputId) => inputId === activeInputId);
+  const activeParameterId = parameterIds[activeIndex];
+  const hasToolbar = isEditable && activeIndex >= 0;
+  // The keyboard leaves room for one row, so initials that need no attention give way to the toolbar.
+  const isSingleRow = hasToolbar && props.isKeyboardVisible && areInitialsValid(values.initials);
+  const saveLabel = isEdit ? 'Save changes' : 'Save reading';
+  const saveProps = {
+    isLoading: form.isSaving,
+    isDisabled: !isEditable,
+    onPress: form.submit,
+    style: styles.save,
+  };
+
+  function toggleActiveBound(parameterId: ParameterId, bound: Bound): void {
+    void setFieldValue(parameterId, toggleBound(values[parameterId], bound));
+    focusInput(parameterId);
+  }
+
+  return (
+    <>
+      {form.hasSaveFailed && <SaveFailedNotice />}
+      {errors.measurements !== undefined && <FieldError message={errors.measurements} />}
+      {hasToolbar && (
+        <KeyboardToolbar
+          previousInputId={inputIds[activeIndex - 1]}
+          nextInputId={inputIds[activeIndex + 1]}
+          focusInput={focusInput}
+          bound={activeParameterId ? splitBound(values[activeParameterId]).bound : null}
+          onToggleBound={activeParameterId && ((bound) => toggleActiveBound(activeParameterId, bound))}
+          saveButton={
+            isSingleRow && <Button {...saveProps} label="Save" accessibilityLabel={saveLabel} size="small" />
+          }
+        />
+      )}
+      {errors.initials !== undefined && <FieldError message={errors.initials} />}
+      {!isSingleRow && (
+        <Row gap="sm" align="stretch">
+          <InitialsField
+            label={isEdit ? 'Edited by' : 'Initials'}
+            text={values.initials}
+            isActive={activeInputId === 'initials'}
+            isInvalid={errors.initials !== undefined}
+            isEditable={isEditable}
+            onChange={setFieldValue}
+            registerInput={props.registerInput}
+            onInputFocus={props.onInputFocus}
+          />
+          <Button {...saveProps} label={saveLabel} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ save: { flex: 1 } });
