@@ -1,0 +1,1 @@
+"""The Clearwell server: API, worker and live gateway."""

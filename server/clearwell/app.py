@@ -1,0 +1,50 @@
+from flask import Flask
+from flask_jwt_extended import JWTManager
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from clearwell.api.errors import register_error_handlers
+from clearwell.api.request_log import register_request_log
+from clearwell.api.responses import add_default_headers, compress_json
+from clearwell.api.route import DEFAULT_MAX_BODY_BYTES
+from clearwell.auth.routes import blueprint as auth_blueprint
+from clearwell.database import ENGINE_OPTIONS, build_engine_url, db
+from clearwell.keys import derive_key
+from clearwell.services import Services
+from clearwell.settings import Settings
+from clearwell.sync.epoch import rotate_epoch_command
+from clearwell.sync.routes import blueprint as sync_blueprint
+from clearwell.system.routes import blueprint as system_blueprint
+
+
+def create_app(settings: Settings, services: Services) -> Flask:
+    app = Flask("clearwell", static_folder=None)
+    app.extensions.update(settings=settings, services=services)
+    with app.app_context():
+        app.config.update(
+            SECRET_KEY=derive_key("session-cookie"),
+            JWT_SECRET_KEY=derive_key("access-token").hex(),
+            MAX_CONTENT_LENGTH=DEFAULT_MAX_BODY_BYTES,
+            SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
+            SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
+        )
+    db.init_app(app)
+    JWTManager(app)
+    _trust_proxies(app, settings.proxy_count)
+    register_request_log(app)
+    app.after_request(add_default_headers)
+    app.after_request(compress_json)
+    register_error_handlers(app)
+    register_blueprints(app)
+    app.cli.add_command(rotate_epoch_command)
+    return app
+
+
+def register_blueprints(app: Flask) -> None:
+    app.register_blueprint(system_blueprint)
+    app.register_blueprint(auth_blueprint)
+    app.register_blueprint(sync_blueprint)
+
+
+def _trust_proxies(app: Flask, proxy_count: int) -> None:
+    middleware = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    app.wsgi_app = middleware  # type: ignore[method-assign]  # Flask's documented way to add middleware

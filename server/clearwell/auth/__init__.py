@@ -1,0 +1,1 @@
+"""Users, emailed codes and sessions."""

@@ -1,0 +1,1 @@
+"""Properties, access to them, and their change sequence."""

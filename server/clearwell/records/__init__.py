@@ -1,0 +1,1 @@
+"""Tables and wire formats of the synced records."""

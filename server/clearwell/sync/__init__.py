@@ -1,0 +1,1 @@
+"""The sync protocol, as described in docs/sync.md."""
