@@ -1,4 +1,10 @@
-import { CHECK_IDS, PARAMETER_IDS } from '../records/parameters';
+import {
+  CHECK_IDS,
+  isParameterId,
+  PARAMETER_IDS,
+  type ParameterGroup,
+  PARAMETERS,
+} from '../records/parameters';
 import type { FieldId, ParameterId, Pool, Sanitizer } from '../records/types';
 
 const FIELD_IDS: FieldId[] = [...PARAMETER_IDS, ...CHECK_IDS];
@@ -7,6 +13,24 @@ const SANITIZER_FIELDS: Record<Sanitizer, FieldId[]> = {
   chlorine: ['fc', 'cc', 'cya'],
   bromine: ['bromine'],
 };
+
+const GROUP_TITLES: Record<ParameterGroup | 'checks', string> = {
+  everyTest: 'Every test',
+  balance: 'Water balance',
+  equipment: 'Equipment',
+  checks: 'Checks',
+};
+
+function getFieldGroup(fieldId: FieldId): keyof typeof GROUP_TITLES {
+  return isParameterId(fieldId) ? PARAMETERS[fieldId].group : 'checks';
+}
+
+/** Returns the sections of a form, without the empty ones. */
+export function groupFields<Id extends FieldId>(fieldIds: Id[]): { title: string; fieldIds: Id[] }[] {
+  return Object.entries(GROUP_TITLES)
+    .map(([group, title]) => ({ title, fieldIds: fieldIds.filter((id) => getFieldGroup(id) === group) }))
+    .filter((section) => section.fieldIds.length > 0);
+}
 
 export function getSanitizerParameter(sanitizer: Sanitizer): ParameterId {
   return sanitizer === 'bromine' ? 'bromine' : 'fc';

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import type { Reading, ReadingVersion, UnitSystem } from '../records/types';
+import { formatInlineDateTime, type TimeContext } from '../time/formatTime';
 import { getLocalDay, type ZonedInstant } from '../time/localTime';
 import { type DisplayOptions, type FieldChange, getFieldChanges } from './readingChanges';
 
@@ -81,4 +82,25 @@ export function describeEdits(reading: Reading, units: UnitSystem, uses24HourClo
     return [];
   }
   return getHistoryEvents(reading, { units, uses24HourClock }).slice(1).map(describeEvent);
+}
+
+function summarizeChanges(changes: FieldChange[]): string {
+  const [change] = changes;
+  if (change && changes.length === 1 && !['Note', 'Time'].includes(change.label)) {
+    return `${change.label} ${change.before} to ${change.after}`;
+  }
+  return changes.map(({ label }) => label).join(', ');
+}
+
+/** Returns "Edited today, 9:41 AM by JM · pH 7.8 to 7.9", or "Logged today, 9:40 AM by JM". */
+export function describeLatestEvent(reading: Reading, units: UnitSystem, timeContext: TimeContext): string {
+  const events = getHistoryEvents(reading, { units, uses24HourClock: timeContext.uses24HourClock });
+  const parts = events
+    .slice(-1)
+    .flatMap((event) => [
+      `${HISTORY_EVENT_LABELS[event.kind]} ${formatInlineDateTime(event.instant, timeContext)}${formatAuthorSuffix(event)}`,
+      summarizeChanges(event.changes),
+    ]);
+  const hasConflict = events.some(({ kind }) => kind === 'lostConflict');
+  return [...parts, hasConflict && 'A conflicting edit was not kept'].filter(Boolean).join(' · ');
 }

@@ -4,22 +4,16 @@ import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import type { RecordForm } from '../../hooks/useRecordForm';
+import { groupFields } from '../../utils/pools/poolFields';
 import { describeField } from '../../utils/readings/fieldHints';
 import {
   type ReadingFormContext,
   type ReadingFormValues,
   toggleTotalChlorine,
 } from '../../utils/readings/readingForm';
-import { type ParameterGroup, PARAMETERS } from '../../utils/records/parameters';
 import type { ParameterId } from '../../utils/records/types';
 import { ParameterField } from './ParameterField';
 import type { InputControls, InputId } from './useInputFocus';
-
-const GROUP_TITLES: [ParameterGroup, string][] = [
-  ['everyTest', 'Every test'],
-  ['balance', 'Water balance'],
-  ['equipment', 'Equipment'],
-];
 
 /** Window widths, divided by the text scale. */
 const MIN_TWO_COLUMN_WIDTH = 290;
@@ -84,21 +78,13 @@ export function ParameterSections(props: ParameterSectionsProps): ReactElement[]
     );
   }
 
-  return GROUP_TITLES.flatMap(([group, title]) => {
-    const rows = splitIntoRows(
-      parameterIds.filter((id) => PARAMETERS[id].group === group),
-      columnCount,
-    );
-    return rows.length === 0 ? (
-      []
-    ) : (
-      <Section key={group} title={title}>
-        <Column>
-          {rows.map((row) => (
-            <Row key={row[0]}>{row.map(renderField)}</Row>
-          ))}
-        </Column>
-      </Section>
-    );
-  });
+  return groupFields(parameterIds).map(({ title, fieldIds }) => (
+    <Section key={title} title={title}>
+      <Column>
+        {splitIntoRows(fieldIds, columnCount).map((row) => (
+          <Row key={row[0]}>{row.map(renderField)}</Row>
+        ))}
+      </Column>
+    </Section>
+  ));
 }

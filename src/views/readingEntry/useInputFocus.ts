@@ -17,25 +17,34 @@ export interface InputControls {
  */
 export function useInputFocus(): InputControls & { activeInputId: InputId | null } {
   const inputs = useRef<Partial<Record<InputId, TextInput | null>>>({});
-  const [activeInputId, setActiveInputId] = useState<InputId | null>(null);
+  const [lastInputId, setLastInputId] = useState<InputId | null>(null);
+  const [isDismissed, setIsDismissed] = useState(false);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => {
-      // Android's back button closes the keyboard without a blur, and the next tap would report no focus.
-      Keyboard.dismiss();
-      setActiveInputId(null);
-    });
-    return () => subscription.remove();
+    // Android closes and reopens the keyboard without a blur or a focus event.
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidHide', () => setIsDismissed(true)),
+      Keyboard.addListener('keyboardDidShow', () => setIsDismissed(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
   const registerInput = useCallback((inputId: InputId, input: TextInput | null) => {
     inputs.current[inputId] = input;
   }, []);
 
-  const focusInput = useCallback((inputId: InputId) => {
-    inputs.current[inputId]?.focus();
-    setActiveInputId(inputId);
+  const onInputFocus = useCallback((inputId: InputId) => {
+    setLastInputId(inputId);
+    setIsDismissed(false);
   }, []);
 
-  return { activeInputId, registerInput, focusInput, onInputFocus: setActiveInputId };
+  const focusInput = useCallback(
+    (inputId: InputId) => {
+      inputs.current[inputId]?.focus();
+      onInputFocus(inputId);
+    },
+    [onInputFocus],
+  );
+
+  return { activeInputId: isDismissed ? null : lastInputId, registerInput, focusInput, onInputFocus };
 }
