@@ -51,7 +51,7 @@ def apply_push(user: User, push: PushRequest) -> PushResponse:
                 batch.apply_change(change) if isinstance(change, Change) else INVALID_OUTCOME
             )
     if batch.changed_records:
-        _save_changed_records(batch, property_row)
+        save_batch(batch, property_row)
     if batch.find_record(property_key):
         _save_outcomes(batch, {key: outcomes[key] for key in outcomes.keys() - earlier_outcomes.keys()})
     results = [_build_result(batch, change, outcomes[change.change_id]) for change in push.changes]
@@ -75,7 +75,8 @@ def _list_touched_keys(changes: Sequence[AnyChange]) -> list[RecordKey]:
     ]
 
 
-def _save_changed_records(batch: Batch, property_row: Property | None) -> None:
+def save_batch(batch: Batch, property_row: Property | None) -> None:
+    """Writes the changed records. Without `property_row`, the batch creates its property."""
     record_count = len(batch.changed_records)
     if property_row:
         save_records(batch.changed_records, allocate_sequences(property_row, record_count))

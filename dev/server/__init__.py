@@ -1,0 +1,1 @@
+"""The development server. Run `python -m dev.server --help` with `server/` on PYTHONPATH."""

@@ -1,0 +1,39 @@
+"""Builds the application with stand-ins for everything outside this machine."""
+
+import re
+from datetime import datetime, timedelta
+
+from flask import Flask
+from flask_cors import CORS
+from pydantic import SecretStr
+
+from clearwell.app import create_app
+from clearwell.clock import SystemClock
+from clearwell.rate_limits.limiter import RateLimit
+from clearwell.services import Services
+from clearwell.settings import Settings
+from dev.server.mailbox import MailboxMailer
+from dev.server.routes import blueprint as dev_blueprint
+
+LOCAL_ORIGIN_PATTERN = re.compile(r"^http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$")
+
+
+class UnlimitedRateLimiter:
+    def count_hit(self, limit: RateLimit, key: bytes, now: datetime) -> timedelta | None:
+        return None
+
+
+def create_development_app(database_url: str) -> Flask:
+    settings = Settings(
+        database_url=database_url,
+        secret_key=SecretStr("a secret key that only development uses"),
+        smtp_host="unused.invalid",
+        mail_from="Clearwell <no-reply@example.com>",
+        terms_url="https://example.com/terms",
+        privacy_url="https://example.com/privacy",
+    )
+    services = Services(clock=SystemClock(), mailer=MailboxMailer(), rate_limiter=UnlimitedRateLimiter())
+    app = create_app(settings, services)
+    app.register_blueprint(dev_blueprint)
+    CORS(app, origins=[LOCAL_ORIGIN_PATTERN], max_age=3600)
+    return app

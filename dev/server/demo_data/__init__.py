@@ -1,0 +1,1 @@
+"""Generated pools and readings, for development and for benchmarks."""
