@@ -4,6 +4,7 @@ const reactNativePreset = require('@react-native/jest-preset');
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@dr.pogodin/react-native-fs',
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',

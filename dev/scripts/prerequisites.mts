@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+export const PREVIEW_CONFIG_PATH = path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mts');
 
 /** Connects through the local socket as the current user, which a default PostgreSQL installation allows. */
 const DEFAULT_DATABASE_URL = 'postgresql:///clearwell';
@@ -9,8 +10,11 @@ const DEFAULT_DATABASE_URL = 'postgresql:///clearwell';
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt';
 
-/** Its message is the one line that the developer sees. */
-export class PrerequisiteError extends Error {}
+/** Ends the script with one line and no stack trace. */
+export function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
 
 export function getDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
@@ -21,7 +25,7 @@ export function findPython(): string {
   const python = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
   const probe = 'from importlib.metadata import version; version("flask"); version("flask-cors")';
   if (spawnSync(python, ['-c', probe]).status !== 0) {
-    throw new PrerequisiteError(`The server's packages are missing. Run: ${INSTALL_COMMAND}`);
+    exitWithMessage(`The server's packages are missing. Run: ${INSTALL_COMMAND}`);
   }
   return python;
 }

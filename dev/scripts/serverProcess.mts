@@ -15,9 +15,17 @@ export interface ServerOptions {
   stdout: 'inherit' | number;
 }
 
-export async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0);
-  await once(listener, 'listening');
+/** Returns `preferredPort` if it is free, and otherwise a port that the system chooses. */
+export async function findFreePort(preferredPort = 0): Promise<number> {
+  const listener = createServer().listen(preferredPort);
+  try {
+    await once(listener, 'listening');
+  } catch (error) {
+    if (preferredPort === 0) {
+      throw error;
+    }
+    return findFreePort();
+  }
   const { port } = listener.address() as AddressInfo;
   await once(listener.close(), 'close');
   return port;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync, openSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { build, preview } from 'vite';
-import { getDatabaseUrl, ROOT_DIRECTORY } from '../../../dev/scripts/prerequisites.mts';
+import { getDatabaseUrl, PREVIEW_CONFIG_PATH, ROOT_DIRECTORY } from '../../../dev/scripts/prerequisites.mts';
 import { findFreePort, startServer, stopServer } from '../../../dev/scripts/serverProcess.mts';
 
 const runDirectory = path.resolve(ROOT_DIRECTORY, process.env.E2E_RUN_DIRECTORY!);
@@ -26,9 +26,8 @@ async function startOwnServer(port: number, previewUrl: string) {
 
 async function startOwnPreview(port: number) {
   const outDir = path.join(runDirectory, 'preview');
-  const configFile = path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mts');
   const config = {
-    configFile,
+    configFile: PREVIEW_CONFIG_PATH,
     logLevel: 'error',
     build: { outDir },
     preview: { port, strictPort: true },
