@@ -13,12 +13,16 @@ from contextlib import ExitStack, suppress
 import psycopg
 from werkzeug.serving import make_server
 
+from clearwell.context import get_settings
+from clearwell.live.gateway import Gateway
 from clearwell.production import configure_logging
 from clearwell.settings import DatabaseSettings, load_settings
 from clearwell.worker import run_job, start_scheduler
 from dev.server.app import create_development_app
 from dev.server.database import create_database, drop_database, migrate_database
 from dev.server.demo_data.accounts import load_demo_data
+from dev.server.identity_provider import IdentityProvider
+from dev.server.threads import serve_app_in_thread, serve_gateway_in_thread
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -44,7 +48,10 @@ def run_server(arguments: argparse.Namespace, cleanup: ExitStack) -> None:
     if arguments.drop_database_on_exit:
         cleanup.callback(drop_database, database_url)
     migrate_database(database_url)
-    app = create_development_app(database_url)
+    sso_issuer_url = cleanup.enter_context(serve_app_in_thread(IdentityProvider().app))
+    app = create_development_app(database_url, sso_issuer_url)
+    with app.app_context():
+        get_settings().live_url = cleanup.enter_context(serve_gateway_in_thread(Gateway(app)))
     if not arguments.no_demo_data:
         run_job(app, load_demo_data)
     cleanup.callback(start_scheduler(app).shutdown)

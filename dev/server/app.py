@@ -1,5 +1,6 @@
 """Builds the application with stand-ins for everything outside this machine."""
 
+import os
 import re
 from datetime import datetime, timedelta
 
@@ -11,9 +12,12 @@ from clearwell.app import create_app
 from clearwell.clock import SystemClock
 from clearwell.rate_limits.limiter import RateLimit
 from clearwell.services import Services
-from clearwell.settings import Settings
+from clearwell.settings import APP_REDIRECT_URI, Settings
+from dev.server.identity_provider import CLIENT_ID, CLIENT_SECRET
 from dev.server.mailbox import MailboxMailer
 from dev.server.routes import blueprint as dev_blueprint
+from dev.server.store_routes import SIGNER
+from dev.server.store_routes import blueprint as store_blueprint
 
 LOCAL_ORIGIN_PATTERN = re.compile(r"^http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$")
 
@@ -23,7 +27,9 @@ class UnlimitedRateLimiter:
         return None
 
 
-def create_development_app(database_url: str) -> Flask:
+def create_development_app(database_url: str, sso_issuer_url: str) -> Flask:
+    # A browser cannot open the app's scheme, so single sign-on returns to a page of the preview.
+    preview_redirect_uris = [f"{url}/sso.html"] if (url := os.environ.get("PREVIEW_URL")) else []
     settings = Settings(
         database_url=database_url,
         secret_key=SecretStr("a secret key that only development uses"),
@@ -31,9 +37,19 @@ def create_development_app(database_url: str) -> Flask:
         mail_from="Clearwell <no-reply@example.com>",
         terms_url="https://example.com/terms",
         privacy_url="https://example.com/privacy",
+        sso_issuer_url=sso_issuer_url,
+        sso_client_id=CLIENT_ID,
+        sso_client_secret=SecretStr(CLIENT_SECRET),
+        sso_redirect_uris=[APP_REDIRECT_URI, *preview_redirect_uris],
     )
-    services = Services(clock=SystemClock(), mailer=MailboxMailer(), rate_limiter=UnlimitedRateLimiter())
+    services = Services(
+        clock=SystemClock(),
+        mailer=MailboxMailer(),
+        rate_limiter=UnlimitedRateLimiter(),
+        app_store=SIGNER.create_app_store(),
+    )
     app = create_app(settings, services)
     app.register_blueprint(dev_blueprint)
+    app.register_blueprint(store_blueprint)
     CORS(app, origins=[LOCAL_ORIGIN_PATTERN], max_age=3600)
     return app

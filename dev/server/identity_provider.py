@@ -39,6 +39,9 @@ class IdentityProvider:
     def __init__(self) -> None:
         # Merged into each ID token, so that a test can issue a faulty one.
         self.claim_overrides: dict[str, object] = {}
+        # False leaves the email to the UserInfo endpoint, as some providers do.
+        self.has_profile_in_id_token = True
+        self._profiles_by_access_token: dict[str | None, dict[str, object]] = {}
         self._key = ec.generate_private_key(ec.SECP256R1())
         self._key_id = secrets.token_hex(8)
         self._grants_by_code: dict[str, dict[str, str]] = {}
@@ -47,12 +50,14 @@ class IdentityProvider:
         self.app.get("/jwks")(self._get_keys)
         self.app.route("/authorize", methods=["GET", "POST"])(self._authorize_user)
         self.app.post("/token")(self._issue_token)
+        self.app.get("/userinfo")(self._get_profile)
 
     def _get_metadata(self) -> ResponseReturnValue:
         return {
             "issuer": _get_issuer(),
             "authorization_endpoint": f"{_get_issuer()}/authorize",
             "token_endpoint": f"{_get_issuer()}/token",
+            "userinfo_endpoint": f"{_get_issuer()}/userinfo",
             "jwks_uri": f"{_get_issuer()}/jwks",
             "id_token_signing_alg_values_supported": ["ES256"],
         }
@@ -81,22 +86,32 @@ class IdentityProvider:
             or grant["code_challenge"] != create_s256_code_challenge(request.form["code_verifier"])
         ):
             return {"error": "invalid_grant"}, 400
+        access_token = secrets.token_urlsafe()
+        self._profiles_by_access_token[access_token] = _build_profile(grant)
         id_token = jwt.encode(self._build_claims(grant), self._key, "ES256", headers={"kid": self._key_id})
-        return {"token_type": "Bearer", "access_token": secrets.token_urlsafe(), "id_token": id_token}
+        return {"token_type": "Bearer", "access_token": access_token, "id_token": id_token}
+
+    def _get_profile(self) -> ResponseReturnValue:
+        access_token = request.authorization.token if request.authorization else None
+        return self._profiles_by_access_token.get(access_token) or ({"error": "invalid_token"}, 401)
 
     def _build_claims(self, grant: dict[str, str]) -> dict[str, object]:
         issued_at = int(time.time())
+        profile = _build_profile(grant)
         return {
             "iss": _get_issuer(),
             "aud": CLIENT_ID,
-            "sub": grant["email"].lower(),
+            "sub": profile["sub"],
             "iat": issued_at,
             "exp": issued_at + 300,
             "nonce": grant["nonce"],
-            "email": grant["email"],
-            "email_verified": "is_verified" in grant,
+            **(profile if self.has_profile_in_id_token else {}),
             **self.claim_overrides,
         }
+
+
+def _build_profile(grant: dict[str, str]) -> dict[str, object]:
+    return {"sub": grant["email"].lower(), "email": grant["email"], "email_verified": "is_verified" in grant}
 
 
 def _get_issuer() -> str:

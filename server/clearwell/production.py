@@ -5,6 +5,7 @@ import logging
 from flask import Flask
 
 from clearwell.app import create_app
+from clearwell.billing.stores import create_app_store, create_play_store
 from clearwell.clock import SystemClock
 from clearwell.mail.mailer import SmtpMailer
 from clearwell.rate_limits.limiter import DatabaseRateLimiter
@@ -20,6 +21,8 @@ def create_production_app() -> Flask:
         clock=SystemClock(),
         mailer=SmtpMailer(settings),
         rate_limiter=DatabaseRateLimiter(),
+        app_store=create_app_store(settings),
+        play_store=create_play_store(settings),
     )
     return create_app(settings, services)
 

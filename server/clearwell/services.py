@@ -1,5 +1,7 @@
 from dataclasses import dataclass
 
+from clearwell.billing.app_store import AppStore
+from clearwell.billing.play_store import PlayStore
 from clearwell.clock import Clock
 from clearwell.mail.mailer import Mailer
 from clearwell.rate_limits.limiter import RateLimiter
@@ -12,3 +14,6 @@ class Services:
     clock: Clock
     mailer: Mailer
     rate_limiter: RateLimiter
+    # None if the store is not configured.
+    app_store: AppStore | None = None
+    play_store: PlayStore | None = None

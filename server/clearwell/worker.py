@@ -11,16 +11,22 @@ from sqlalchemy.exc import OperationalError
 
 from clearwell.auth.codes import delete_expired_codes
 from clearwell.auth.sessions import delete_expired_sessions
+from clearwell.billing.entitlements import expire_entitlements
+from clearwell.billing.recheck import recheck_play_subscriptions
 from clearwell.database import db
 from clearwell.mail.outbox import deliver_queued_mail
 from clearwell.production import create_production_app
 from clearwell.rate_limits.enforcement import delete_expired_rate_limits
+from clearwell.sso.codes import delete_expired_sso_codes
 from clearwell.sync.purge import purge_deleted_records
 
 logger = logging.getLogger("clearwell.worker")
 
 JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     deliver_queued_mail: timedelta(seconds=1),
+    recheck_play_subscriptions: timedelta(minutes=1),
+    expire_entitlements: timedelta(minutes=1),
+    delete_expired_sso_codes: timedelta(minutes=10),
     delete_expired_codes: timedelta(minutes=10),
     delete_expired_rate_limits: timedelta(minutes=10),
     delete_expired_sessions: timedelta(hours=1),

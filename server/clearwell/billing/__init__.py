@@ -1,0 +1,1 @@
+"""Subscriptions bought in the app stores, and the entitlement that they give."""

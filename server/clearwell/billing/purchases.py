@@ -2,13 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
-Store = Literal["apple", "google"]
+from clearwell.auth.models import Store
 
 
 class InvalidReceiptError(Exception):

@@ -9,7 +9,9 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 from clearwell.billing.play_store import PlayStore
 
 TOKEN_URL = "https://oauth2.googleapis.com/token"
-PURCHASES_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3/applications/app.clearwell/purchases"
+PURCHASES_URL = (
+    "https://androidpublisher.googleapis.com/androidpublisher/v3/applications/app.clearwell/purchases"
+)
 
 
 @cache

@@ -1,0 +1,1 @@
+"""The WebSocket gateway that tells connected apps when to sync."""

@@ -1,0 +1,1 @@
+"""Single sign-on through the OpenID Connect provider of the operator."""
