@@ -13,15 +13,17 @@ interface ChipProps {
   onPress: () => void;
   /** A `checkbox` chip is one of several that can be selected together, and shows a check mark. */
   role?: 'radio' | 'checkbox';
+  isDisabled?: boolean;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, role = 'radio', isDisabled }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >

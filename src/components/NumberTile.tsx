@@ -16,7 +16,7 @@ interface NumberTileProps extends Omit<TextInputProps, 'style'> {
   tone?: 'neutral' | 'success' | 'danger';
   /** Shown to the right of the label. */
   status?: ReactNode;
-  /** A string, or a control such as a link. `error` replaces it. */
+  /** A string, which `error` replaces, or a control such as a link. */
   hint?: ReactNode;
   error?: string | null;
   ref?: Ref<TextInput | null>;
@@ -94,25 +94,18 @@ export function NumberTile(props: NumberTileProps): ReactElement {
           />
         </View>
       </Row>
-      <TileFooter hint={hint} error={error} />
+      {!!error && (
+        <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
+          {error}
+        </Text>
+      )}
+      {typeof hint !== 'string' && hint}
+      {typeof hint === 'string' && !error && (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
     </Pressable>
-  );
-}
-
-function TileFooter({ hint, error }: Pick<NumberTileProps, 'hint' | 'error'>): ReactNode {
-  if (error) {
-    return (
-      <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
-        {error}
-      </Text>
-    );
-  }
-  return typeof hint === 'string' ? (
-    <Text variant="caption" color="textMuted">
-      {hint}
-    </Text>
-  ) : (
-    hint
   );
 }
 

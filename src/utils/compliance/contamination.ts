@@ -1,0 +1,126 @@
+import { isStabilized } from './closureWarnings';
+import type { Incident, IncidentKind, Pool, PoolSummary, UnitSystem } from '../records/types';
+import { MINUTE_MS } from '../time/localTime';
+import { formatValueWithUnit } from '../units/parameterUnits';
+
+export const INCIDENT_LABELS: Record<IncidentKind, string> = {
+  formedStool: 'Formed stool',
+  vomit: 'Vomit',
+  diarrhea: 'Diarrhea',
+};
+
+const MAX_PH = 7.5;
+const MIN_TEMP_F = 77;
+const MAX_CYA_FOR_DIARRHEA = 15;
+
+export type Hold = Pick<Incident, 'holdPpm' | 'holdMinutes'>;
+
+/** Returns the free chlorine level and contact time that the CDC recommends. */
+export function getHold(kind: IncidentKind, hasStabilizer: boolean): Hold {
+  if (kind === 'diarrhea') {
+    return { holdPpm: 20, holdMinutes: (hasStabilizer ? 28 : 12.75) * 60 };
+  }
+  return { holdPpm: 2, holdMinutes: hasStabilizer ? 50 : 25 };
+}
+
+/** An outdoor pool that was never tested for stabilizer is assumed to have some, which gives the longer hold. */
+export function mayContainStabilizer(pool: Pool, { latestValues: { cya } }: PoolSummary): boolean {
+  return cya ? isStabilized(pool, cya) : pool.kind === 'pool' && !pool.isIndoor;
+}
+
+/** Returns null until the hold has started. */
+export function getHoldEndMs({ holdStartedAt, holdMinutes }: Incident): number | null {
+  return holdStartedAt === null ? null : Date.parse(holdStartedAt) + holdMinutes * MINUTE_MS;
+}
+
+export function isHoldComplete(incident: Incident, nowMs: number): boolean {
+  const endMs = getHoldEndMs(incident);
+  return endMs !== null && nowMs >= endMs;
+}
+
+export interface HoldCondition {
+  parameterId: Requirement['parameterId'];
+  label: string;
+  /** `untested`: no reading since the incident shows this value. */
+  status: 'met' | 'unmet' | 'untested';
+  measuredText: string | null;
+}
+
+interface Requirement {
+  parameterId: 'fc' | 'ph' | 'tempF' | 'cya';
+  label: string;
+  kind: 'min' | 'max';
+  limit: number;
+}
+
+function getRequirements(incident: Incident, units: UnitSystem): Requirement[] {
+  const requirements: Requirement[] = [
+    { parameterId: 'ph', label: `pH ${MAX_PH} or lower`, kind: 'max', limit: MAX_PH },
+    {
+      parameterId: 'tempF',
+      label: `Water ${formatValueWithUnit('tempF', MIN_TEMP_F, units)} or warmer`,
+      kind: 'min',
+      limit: MIN_TEMP_F,
+    },
+    {
+      parameterId: 'fc',
+      label: `Free chlorine ${incident.holdPpm} ppm or more`,
+      kind: 'min',
+      limit: incident.holdPpm,
+    },
+  ];
+  if (incident.kind === 'diarrhea' && incident.hasStabilizer) {
+    const label = `Stabilizer diluted to ${MAX_CYA_FOR_DIARRHEA} ppm or less`;
+    requirements.unshift({ parameterId: 'cya', label, kind: 'max', limit: MAX_CYA_FOR_DIARRHEA });
+  }
+  return requirements;
+}
+
+/** Compares what the hold requires with the values measured since the incident. */
+export function getHoldConditions(
+  incident: Incident,
+  summary: PoolSummary,
+  units: UnitSystem,
+): HoldCondition[] {
+  return getRequirements(incident, units).map(({ parameterId, label, kind, limit }) => {
+    const latest = summary.latestValues[parameterId];
+    if (!latest || latest.takenAt < incident.occurredAt) {
+      return { parameterId, label, status: 'untested', measuredText: null };
+    }
+    const isMet =
+      kind === 'min'
+        ? latest.value >= limit && latest.bound !== 'below'
+        : latest.value <= limit && latest.bound !== 'above';
+    return {
+      parameterId,
+      label,
+      status: isMet ? 'met' : 'unmet',
+      measuredText: formatValueWithUnit(parameterId, latest.value, units, latest.bound),
+    };
+  });
+}
+
+/** The hold needs a chlorine reading at the level, and no reading that contradicts another condition. */
+export function canStartHold(conditions: HoldCondition[]): boolean {
+  return conditions.every(({ parameterId, status }) =>
+    parameterId === 'fc' ? status === 'met' : status !== 'unmet',
+  );
+}
+
+/** Returns true if the latest chlorine reading was taken during the hold and is below its level. */
+export function isHoldInterrupted(incident: Incident, { latestValues: { fc } }: PoolSummary): boolean {
+  const endMs = getHoldEndMs(incident);
+  if (!fc || incident.holdStartedAt === null || endMs === null) {
+    return false;
+  }
+  const isDuringHold = fc.takenAt > incident.holdStartedAt && Date.parse(fc.takenAt) < endMs;
+  return isDuringHold && fc.value < incident.holdPpm && fc.bound !== 'above';
+}
+
+/** Returns "12:45:00", or "24:59" below one hour. */
+export function formatCountdown(remainingMs: number): string {
+  const totalSeconds = Math.max(0, Math.ceil(remainingMs / 1000));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = new Date(totalSeconds * 1000).toISOString().slice(14, 19);
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}

@@ -1,0 +1,55 @@
+import { formatAge, formatClockTime, formatInlineDateTime, type TimeContext } from '../time/formatTime';
+import { getLocalDay } from '../time/localTime';
+import { getPoolCondition, type PoolState } from './poolCondition';
+import { getTestStatus, type ScheduleClock, type TestStatus } from './testSchedule';
+
+const MIN_ROW_COUNT = 2;
+const MAX_ROW_COUNT = 5;
+
+export interface QueuedTest<State extends PoolState> {
+  state: State;
+  status: TestStatus;
+}
+
+function getTestedAtMs({ summary }: PoolState): number {
+  return summary.latestReading ? Date.parse(summary.latestReading.takenAt) : 0;
+}
+
+/** Due tests come first, then pools that need a retest, then the pools that have waited longest. */
+function getPriority({ state, status }: QueuedTest<PoolState>): number {
+  if (status.kind === 'due') {
+    return 0;
+  }
+  return getPoolCondition(state) === 'unsafe' ? 1 : 2;
+}
+
+/** Returns the pools to test next, and the number of due tests that did not fit. */
+export function buildTestQueue<State extends PoolState>(
+  states: State[],
+  clock: ScheduleClock,
+): { tests: QueuedTest<State>[]; hiddenDueCount: number } {
+  const queue = states
+    .map((state) => ({ state, status: getTestStatus(state.pool, state.summary, clock) }))
+    .map((test) => ({ ...test, priority: getPriority(test) }))
+    .sort(
+      (first, second) =>
+        first.priority - second.priority || getTestedAtMs(first.state) - getTestedAtMs(second.state),
+    );
+  const dueCount = queue.filter((test) => test.status.kind === 'due').length;
+  const rowCount = Math.min(MAX_ROW_COUNT, Math.max(MIN_ROW_COUNT, dueCount));
+  return { tests: queue.slice(0, rowCount), hiddenDueCount: Math.max(0, dueCount - rowCount) };
+}
+
+/** Returns "due since 8:00 AM", "next at 4:00 PM", "tested 5 h ago" or "not tested yet". */
+export function describeQueuedTest({ state, status }: QueuedTest<PoolState>, context: TimeContext): string {
+  if (status.kind === 'unscheduled') {
+    return state.summary.latestReading
+      ? `tested ${formatAge(context.now.at - getTestedAtMs(state))}`
+      : 'not tested yet';
+  }
+  const instant = { at: status.scheduledMs, utcOffsetMinutes: context.now.utcOffsetMinutes };
+  if (getLocalDay(instant) === getLocalDay(context.now)) {
+    return `${status.kind === 'due' ? 'due since' : 'next at'} ${formatClockTime(instant, context.uses24HourClock)}`;
+  }
+  return `${status.kind === 'due' ? 'due since' : 'next'} ${formatInlineDateTime(instant, context)}`;
+}
