@@ -1,0 +1,23 @@
+import type { PoolSummary } from '../records/types';
+import { addMonths, getLocalDay, type ZonedInstant } from '../time/localTime';
+
+/** Returns the current day at the pool, whose zone is that of its latest reading, as `YYYY-MM-DD`. */
+export function getPoolToday({ latestReading }: PoolSummary, now: ZonedInstant): string {
+  return getLocalDay({
+    at: now.at,
+    utcOffsetMinutes: latestReading?.utcOffsetMinutes ?? now.utcOffsetMinutes,
+  });
+}
+
+export function hasRecordsBefore({ months }: PoolSummary, month: string): boolean {
+  return months[0] !== undefined && months[0] < month;
+}
+
+/** Returns the months from `lastMonth` back to `firstMonth`, as `YYYY-MM`. */
+export function listMonthsDescending(firstMonth: string, lastMonth: string): string[] {
+  const months: string[] = [];
+  for (let month = lastMonth; month >= firstMonth; month = addMonths(month, -1)) {
+    months.push(month);
+  }
+  return months;
+}
