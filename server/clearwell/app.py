@@ -12,6 +12,7 @@ from clearwell.auth.routes import blueprint as auth_blueprint
 from clearwell.billing.routes import blueprint as billing_blueprint
 from clearwell.database import ENGINE_OPTIONS, build_engine_url, db
 from clearwell.keys import derive_key
+from clearwell.logbook.routes import blueprint as logbook_blueprint
 from clearwell.members.routes import blueprint as members_blueprint
 from clearwell.services import Services
 from clearwell.settings import Settings
@@ -55,6 +56,7 @@ def register_blueprints(app: Flask) -> None:
     app.register_blueprint(sync_blueprint)
     app.register_blueprint(members_blueprint)
     app.register_blueprint(billing_blueprint)
+    app.register_blueprint(logbook_blueprint)
 
 
 def _trust_proxies(app: Flask, proxy_count: int) -> None:

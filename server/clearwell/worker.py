@@ -14,6 +14,7 @@ from clearwell.auth.sessions import delete_expired_sessions
 from clearwell.billing.entitlements import expire_entitlements
 from clearwell.billing.recheck import recheck_play_subscriptions
 from clearwell.database import db
+from clearwell.logbook.archive import queue_monthly_archives
 from clearwell.mail.outbox import deliver_queued_mail
 from clearwell.production import create_production_app
 from clearwell.rate_limits.enforcement import delete_expired_rate_limits
@@ -31,6 +32,7 @@ JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     delete_expired_rate_limits: timedelta(minutes=10),
     delete_expired_sessions: timedelta(hours=1),
     purge_deleted_records: timedelta(hours=1),
+    queue_monthly_archives: timedelta(hours=1),
 }
 
 

@@ -1,0 +1,1 @@
+"""The monthly logbook as a PDF, and its archive by mail."""

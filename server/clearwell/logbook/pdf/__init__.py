@@ -1,0 +1,1 @@
+"""Draws a `Logbook` with ReportLab. Lengths are in points."""

@@ -1,0 +1,99 @@
+from dataclasses import dataclass, field
+from io import BytesIO
+from threading import Lock
+
+from reportlab.lib.pagesizes import A4, LETTER, landscape
+from reportlab.pdfgen.canvas import Canvas
+
+from clearwell.logbook.display.times import format_day
+from clearwell.logbook.pdf.headings import Heading, build_heading
+from clearwell.logbook.pdf.table import TABLE_HEAD_HEIGHT, draw_rule, draw_table
+from clearwell.logbook.pdf.table_layout import (
+    FONT_SIZE,
+    TableLayout,
+    TableRow,
+    calculate_table_layout,
+    list_table_rows,
+)
+from clearwell.logbook.pdf.text import MUTED_COLOR, PRIMARY_COLOR, TEXT_COLOR, TextStyle, draw_text
+from clearwell.logbook.types import Column, Logbook, PoolMonth
+
+PAGE_SIZES = {"letter": landscape(LETTER), "a4": landscape(A4)}
+MARGIN = 36
+FOOTER_HEIGHT = 18
+SIGNATURE_HEIGHT = 44
+# Each label with the start and the end of its line, as fractions of the page's width.
+SIGNATURE_FIELDS = [("Operator signature", 0, 0.47), ("Printed name", 0.5, 0.81), ("Date", 0.84, 1)]
+LEGEND = "Concentrations in ppm. ↓ below target, ↑ above target. < and > are beyond the test kit’s range."
+
+# ReportLab's fonts are global, and embedding one moves a read position that all threads share.
+_render_lock = Lock()
+
+
+@dataclass
+class Page:
+    heading: Heading
+    layout: TableLayout | None = None
+    columns: list[Column] = field(default_factory=list)
+    rows: list[TableRow] = field(default_factory=list)
+    # True on the last page of a pool.
+    has_signature: bool = False
+
+
+def render_pdf(logbook: Logbook) -> bytes:
+    page_size = PAGE_SIZES[logbook.paper_size]
+    width, height = (length - 2 * MARGIN for length in page_size)
+    output = BytesIO()
+    with _render_lock:
+        pages = [
+            page for pool_month in logbook.pools for page in _paginate(logbook, pool_month, width, height)
+        ]
+        pages = pages or [Page(build_heading(logbook, None, width, is_continued=False), has_signature=True)]
+        canvas = Canvas(output, pagesize=page_size, lang="en")
+        canvas.setTitle(f"{logbook.property_name}, {logbook.month:%B %Y}")
+        canvas.setAuthor("Clearwell")
+        for page_number, page in enumerate(pages, start=1):
+            canvas.translate(MARGIN, MARGIN)
+            _draw_page(canvas, page, width, height)
+            _draw_footer(canvas, logbook, f"Page {page_number} of {len(pages)}", width)
+            canvas.showPage()
+        canvas.save()
+    return output.getvalue()
+
+
+def _paginate(logbook: Logbook, pool_month: PoolMonth, width: float, height: float) -> list[Page]:
+    layout = calculate_table_layout(pool_month, width)
+    rows = list_table_rows(pool_month, layout)
+    later_heading = build_heading(logbook, pool_month, width, is_continued=True)
+    pages = [Page(build_heading(logbook, pool_month, width, is_continued=False), layout, pool_month.columns)]
+    body_height = height - TABLE_HEAD_HEIGHT - FOOTER_HEIGHT
+    free_height = body_height - pages[0].heading.height
+    for row in rows:
+        # The signature line stays with the last row, so nobody signs an empty page.
+        row_height = row.height + (SIGNATURE_HEIGHT if row is rows[-1] else 0)
+        if row_height > free_height:
+            pages.append(Page(later_heading, layout, pool_month.columns))
+            free_height = body_height - later_heading.height
+        pages[-1].rows.append(row)
+        free_height -= row_height
+    pages[-1].has_signature = True
+    return pages
+
+
+def _draw_page(canvas: Canvas, page: Page, width: float, height: float) -> None:
+    for label in page.heading.labels:
+        draw_text(canvas, label.text, label.style, label.x, height - label.offset, label.align)
+    draw_rule(canvas, 0, width, height - page.heading.rule_offset, PRIMARY_COLOR, thickness=2)
+    if page.layout and page.rows:
+        draw_table(canvas, page.columns, page.rows, page.layout, height - page.heading.height)
+    if page.has_signature:
+        for text, start, end in SIGNATURE_FIELDS:
+            draw_rule(canvas, start * width, end * width, FOOTER_HEIGHT + 14, TEXT_COLOR)
+            draw_text(canvas, text, TextStyle(9, MUTED_COLOR), start * width, FOOTER_HEIGHT + 2)
+
+
+def _draw_footer(canvas: Canvas, logbook: Logbook, page_label: str, width: float) -> None:
+    style = TextStyle(FONT_SIZE, MUTED_COLOR)
+    export_note = f"Exported {format_day(logbook.export_day)}, {logbook.export_day.year} with Clearwell"
+    draw_text(canvas, LEGEND, style, 0, 0)
+    draw_text(canvas, f"{export_note} · {page_label}", style, width, 0, "right")

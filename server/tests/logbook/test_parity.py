@@ -1,0 +1,94 @@
+"""The phone and the server each format the month in their own language. This test keeps them equal."""
+
+import json
+import re
+import subprocess
+from datetime import date, timedelta
+from html import unescape
+from pathlib import Path
+from uuid import UUID
+
+import pytest
+
+from clearwell.database import db
+from clearwell.logbook.pdf.document import render_pdf
+from clearwell.logbook.service import build_logbook, get_file_name
+from clearwell.properties.models import Property
+from tests.support.logbooks import read_pdf_pages, seed_varied_february
+from tests.support.records import build_change, build_property
+
+PROJECT_DIRECTORY = Path(__file__).parents[3]
+
+
+def render_on_phone(pull_page, today, uses_24_hour_clock):
+    assert not pull_page["hasMore"]
+    request = {
+        "records": pull_page["records"],
+        "month": "2027-02",
+        "today": today,
+        "uses24HourClock": uses_24_hour_clock,
+    }
+    output = subprocess.check_output(
+        ["node", "--import", "tsx", "tests/contract/printLogbookHtml.ts"],
+        input=json.dumps(request).encode(),
+        cwd=PROJECT_DIRECTORY,
+    )
+    return json.loads(output)
+
+
+def read_cells(html):
+    """Returns the text of each cell and remark. A flagged value is in brackets."""
+    html = re.sub(r"<mark>(.*?)</mark>", r"[\1]", html)
+    html = re.sub(r'<td class="remarks"[^>]*>|<td colspan="2"></td>', "", html)
+    return [unescape(text) for text in re.findall(r"<(?:td|th|p)\b[^>]*>([^<]*)", html)]
+
+
+def read_phone_rows(html):
+    """Returns the cells of each row after its day, whose repetition depends on the page breaks."""
+    return [read_cells(row)[1:] for row in re.findall(r"<tbody.*?</tbody>", html, re.DOTALL)]
+
+
+def list_server_cells(row):
+    remarks = [remark.text for remark in row.remarks]
+    if row.cells:
+        return [
+            row.time,
+            *(f"[{cell.text}]" if cell.flag else cell.text for cell in row.cells),
+            row.initials,
+            *remarks,
+        ]
+    return [row.time, f"{remarks[0]} ({row.initials})" if row.initials else remarks[0], *remarks[1:]]
+
+
+def remove_layout(text):
+    return re.sub(r"[\s\[\]]", "", text)
+
+
+@pytest.mark.parametrize("units", ["us", "metric"])
+def test_phone_and_server_render_the_same_cells(owner_client, clock, units):
+    record = build_property(name="Hôtel: A/B 東京", units=units)
+    owner_client.save(record["id"], build_change("property", record))
+    seed_varied_february(owner_client, record["id"], seed=units)
+    today = (clock.now - timedelta(hours=5)).date().isoformat()
+
+    phone = render_on_phone(owner_client.pull(record["id"]), today, uses_24_hour_clock=units == "metric")
+    logbook = build_logbook(db.session.get(Property, UUID(record["id"])), date(2027, 2, 1))
+
+    phone_rows = read_phone_rows(phone["html"])
+    server_days = [day for pool in logbook.pools for day in pool.days]
+    assert len(phone_rows) > 100
+    assert phone_rows == [list_server_cells(row) for day in server_days for row in day.rows]
+    assert phone["fileName"] == get_file_name(logbook)
+
+    # Everything that the phone prints is also on the server's pages: headings, targets, days and cells.
+    pdf_text = remove_layout("".join(read_pdf_pages(render_pdf(logbook))))
+    body = re.sub(
+        r" · Page \d+ of \d+|<th class=\"remarks\">.*?</th>", "", phone["html"].partition("<body>")[2]
+    )
+    heads = [
+        "".join(read_cells(row))
+        for head in re.findall(r"<thead>.*?</thead>", body)
+        for row in head.split("</tr>")
+    ]
+    texts = {*heads, *(unescape(text) for text in re.findall(r">([^<]+)<", body))}
+    assert [text for text in texts if remove_layout(text) not in pdf_text] == []
