@@ -1,6 +1,6 @@
 import { type AnyObjectSchema, object, string } from 'yup';
 import type { Pool, UnitSystem } from '../records/types';
-import { getDefaultClosureLimits, getDefaultFields } from '../targets/poolDefaults';
+import { getDefaultFields } from '../targets/poolDefaults';
 import { formatNumber } from '../units/numbers';
 import { parseVolumeInput } from '../units/parseInput';
 import { convertToDisplayVolume } from '../units/volume';
@@ -13,7 +13,7 @@ export interface PoolFormValues extends Pick<Pool, 'name' | 'kind' | 'surface' |
   volume: string;
 }
 
-export type PoolContent = Omit<Pool, 'id' | 'propertyId' | 'createdAt' | 'updatedAt' | 'deletedAt'>;
+type PoolContent = Omit<PoolFormValues, 'volume'> & Pick<Pool, 'volumeGallons' | 'fields'>;
 
 export function formatVolumeInput(volumeGallons: number, units: UnitSystem): string {
   const volume = convertToDisplayVolume(volumeGallons, units);
@@ -67,7 +67,5 @@ export function buildPoolContent(
     sanitizer,
     volumeGallons: getVolumeGallons(values.volume, pool, units),
     fields: pool ? getFieldsForSanitizer(pool, sanitizer) : getDefaultFields(sanitizer),
-    closureLimits: pool?.closureLimits ?? getDefaultClosureLimits(kind),
-    testTimes: pool?.testTimes ?? [],
   };
 }

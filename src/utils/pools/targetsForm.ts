@@ -1,5 +1,6 @@
 import { type AnyObjectSchema, mixed, object } from 'yup';
 import { PARAMETER_IDS } from '../records/parameters';
+import type { TargetChanges } from '../records/targetRecords';
 import type { ParameterId, Pool, UnitSystem } from '../records/types';
 import type { TargetRange, TargetRanges } from '../targets/targetStatus';
 import { roundTo } from '../units/numbers';
@@ -11,7 +12,6 @@ export type RangeKey = keyof TargetRange;
 /** Text as typed, in the display unit. */
 export type RangeTexts = Record<RangeKey, string>;
 export type TargetsFormValues = Record<ParameterId, RangeTexts>;
-export type TargetChanges = Partial<Record<ParameterId, TargetRange | null>>;
 
 interface TargetsFormContext {
   units: UnitSystem;

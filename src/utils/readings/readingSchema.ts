@@ -10,14 +10,14 @@ import {
 } from './readingForm';
 import { FUTURE_TOLERANCE_MS } from './readingTime';
 
-const MAX_NOTE_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 500;
 
 /** `measurements` is the error of a reading that has no value at all. */
 export type ReadingFormErrors = Partial<Record<keyof ReadingFormValues | 'measurements', string>>;
 
 function createParameterSchema(parameterId: ParameterId, context: ReadingFormContext) {
   return string().test('parameter', (_text, { parent, createError }) => {
-    const { error } = parseReadingField(parameterId, parent, context);
+    const { error } = parseReadingField(parameterId, parent as Partial<ReadingFormValues>, context);
     return error === null || createError({ message: error });
   });
 }
@@ -27,7 +27,9 @@ export function createReadingSchema(context: ReadingFormContext, getNowMs: () =>
   return object({
     ...Object.fromEntries(PARAMETER_IDS.map((id) => [id, createParameterSchema(id, context)])),
     measurements: mixed().test('hasValue', 'Enter at least one test result', (_value, { parent }) =>
-      PARAMETER_IDS.some((parameterId) => Boolean(parent[parameterId]?.trim())),
+      PARAMETER_IDS.some((parameterId) =>
+        Boolean((parent as Partial<ReadingFormValues>)[parameterId]?.trim()),
+      ),
     ),
     time: mixed<ReadingTime>()
       .nullable()

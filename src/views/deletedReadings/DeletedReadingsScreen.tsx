@@ -36,9 +36,8 @@ function DeletedReadings({ pool, units }: PoolContext): ReactElement {
   const timeContext = useTimeContext();
   const getDayCount = ({ deletedAt }: Reading) =>
     deletedAt ? getRestoreDayCount(deletedAt, timeContext.now.at) : 0;
-  const restorableReadings = readings.filter((reading) => getDayCount(reading) > 0);
 
-  if (restorableReadings.length === 0) {
+  if (readings.length === 0) {
     return (
       <Screen title={TITLE} subtitle={pool.name}>
         {status === 'loading' && <Skeleton />}
@@ -56,7 +55,7 @@ function DeletedReadings({ pool, units }: PoolContext): ReactElement {
   return (
     <Screen title={TITLE} subtitle={pool.name} isScrollable={false}>
       <FlashList
-        data={restorableReadings}
+        data={readings}
         keyExtractor={(reading) => reading.id}
         contentContainerStyle={styles.content}
         renderItem={({ item: reading }) => (

@@ -44,7 +44,7 @@ export function PoolOverview({ context }: { context: PoolContext }): ReactElemen
           {isEditable && !summary.activeClosure && (
             <ListRow
               icon={DoorClosed}
-              title={`Close ${pool.kind}`}
+              title="Record a closure"
               onPress={() => navigation.navigate('ClosePool', params)}
             />
           )}

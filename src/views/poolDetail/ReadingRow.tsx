@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
@@ -11,7 +10,7 @@ import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../components/theme/tokens';
 import { createThemedStyles } from '../../components/theme/useTheme';
 import { Touchable } from '../../components/Touchable';
-import { getReadingLocator } from '../../utils/readings/readingLocator';
+import { useOpenReading } from '../../hooks/useOpenReading';
 import { PARAMETERS } from '../../utils/records/parameters';
 import type { Reading, UnitSystem } from '../../utils/records/types';
 import {
@@ -38,7 +37,7 @@ interface ReadingRowProps {
 
 export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): ReactElement {
   const { reading, isFirstOfDay, isLastOfDay, ranges, units, uses24HourClock } = props;
-  const navigation = useNavigation();
+  const openReading = useOpenReading();
   const styles = useStyles();
   const values = evaluateReading(reading, ranges, units);
   const shownValues = values.filter(
@@ -47,7 +46,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
   const hiddenCount = values.length - shownValues.length;
   return (
     <Touchable
-      onPress={() => navigation.navigate('ReadingDetail', getReadingLocator(reading))}
+      onPress={() => openReading(reading)}
       style={[styles.row, isFirstOfDay && styles.first, isLastOfDay && styles.last]}
     >
       <Column gap="xs" fill>

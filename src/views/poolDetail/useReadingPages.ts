@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 import { usePoolRecords } from '../../hooks/usePoolRecords';
+import type { QueryStatus } from '../../hooks/useStoredQuery';
 import { buildReadingListItems, type ReadingListItem } from '../../utils/readings/readingList';
 
 interface ReadingPages {
   items: ReadingListItem[];
-  status: 'loading' | 'ready' | 'error';
+  status: QueryStatus;
   /** The next older month that has records, if there is one. */
   earlierMonth: string | undefined;
   loadEarlierMonth: () => void;
@@ -21,7 +22,12 @@ export function useReadingPages(poolId: string, months: string[]): ReadingPages 
     fromMonth,
     toMonth,
   );
-  const items = useMemo(() => buildReadingListItems(records.readings), [records.readings]);
+  // A longer range starts empty. The list keeps its rows meanwhile, and so its scroll position.
+  const [readings, setReadings] = useState(records.readings);
+  if (status === 'ready' && readings !== records.readings) {
+    setReadings(records.readings);
+  }
+  const items = useMemo(() => buildReadingListItems(readings), [readings]);
   const earlierMonth = months.filter((month) => month < fromMonth).pop();
 
   function loadEarlierMonth(): void {
@@ -30,5 +36,5 @@ export function useReadingPages(poolId: string, months: string[]): ReadingPages 
     }
   }
 
-  return { items, status: months.length > 0 ? status : 'ready', earlierMonth, loadEarlierMonth, retry };
+  return { items, status, earlierMonth, loadEarlierMonth, retry };
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
-import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Footnote, Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -43,7 +42,7 @@ function PoolFieldsForm({ pool }: { pool: Pool }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [initialValues] = useState({ fields: pool.fields });
-  const { formik, submit, isSaving, hasSaveFailed } = useRecordForm({
+  const { formik, ...form } = useRecordForm({
     initialValues,
     save: ({ fields }) => dispatch(savePool({ ...pool, fields })),
     onSaved: () => {
@@ -74,12 +73,7 @@ function PoolFieldsForm({ pool }: { pool: Pool }): ReactElement {
       kind="form"
       title={TITLE}
       subtitle={pool.name}
-      footer={
-        <>
-          {hasSaveFailed && <SaveFailedNotice />}
-          <Button label="Save fields" isLoading={isSaving} onPress={submit} />
-        </>
-      }
+      footer={<SaveFooter label="Save fields" form={form} />}
     >
       <Footnote>
         Choose what your team records for this {pool.kind}. Hiding a field keeps its earlier values.

@@ -4,7 +4,7 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
-import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -35,7 +35,7 @@ export function PoolForm({ property, pool }: { property: Property; pool: Pool | 
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const nameRef = useRef<TextInput>(null);
   const volumeRef = useRef<TextInput>(null);
-  const { formik, submit, isSaving, hasSaveFailed } = useRecordForm({
+  const { formik, ...form } = useRecordForm({
     initialValues,
     validationSchema: useMemo(() => createPoolSchema(units), [units]),
     save: (values) =>
@@ -59,16 +59,7 @@ export function PoolForm({ property, pool }: { property: Property; pool: Pool | 
       kind="form"
       title={pool ? 'Pool details' : 'New pool or spa'}
       subtitle={property.name}
-      footer={
-        <>
-          {hasSaveFailed && <SaveFailedNotice />}
-          <Button
-            label={pool ? 'Save changes' : `Add ${values.kind}`}
-            isLoading={isSaving}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<SaveFooter label={pool ? 'Save changes' : `Add ${values.kind}`} form={form} />}
     >
       <TextField
         ref={nameRef}

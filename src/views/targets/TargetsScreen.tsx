@@ -5,7 +5,7 @@ import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
-import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -55,7 +55,7 @@ function TargetsForm({ pool, units, ranges }: PoolContext): ReactElement {
     }
   }
 
-  const { formik, submit, isSaving, hasSaveFailed } = useRecordForm({
+  const { formik, ...form } = useRecordForm({
     initialValues: useMemo(() => getTargetsFormValues(formContext), [formContext]),
     validationSchema: useMemo(() => createTargetsSchema(formContext), [formContext]),
     save: (values) => dispatch(saveTargets(pool.id, getTargetChanges(values, formContext))),
@@ -73,12 +73,7 @@ function TargetsForm({ pool, units, ranges }: PoolContext): ReactElement {
       kind="form"
       title={TITLE}
       subtitle={pool.name}
-      footer={
-        <>
-          {hasSaveFailed && <SaveFailedNotice />}
-          <Button label="Save targets" isLoading={isSaving} onPress={submit} />
-        </>
-      }
+      footer={<SaveFooter label="Save targets" form={form} />}
     >
       <Footnote>
         A value outside its range is flagged, and corrections aim for the ideal. Clear all three to have no
