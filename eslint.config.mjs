@@ -50,7 +50,7 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
-  { files: ['tests/**/*.js'], languageOptions: { globals: globals.jest } },
+  { files: ['index.js'], languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } } },
   {
     files: ['{src,modules,dev}/**/*.{ts,tsx,mts}'],
     extends: [typescript.configs.recommendedTypeChecked, reactHooks.configs.flat.recommended],
@@ -66,7 +66,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['tests/**/*.{ts,tsx}', '*.ts'],
+    files: ['tests/**/*.{ts,tsx,mts}', '*.mts'],
     extends: [typescript.configs.recommended],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
