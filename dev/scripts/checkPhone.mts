@@ -1,5 +1,5 @@
 /** `npm run check:phone`: the steps of a release build that need neither Xcode nor the Android SDK. */
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { exitWithMessage, ROOT_DIRECTORY } from './prerequisites.mts';
@@ -25,11 +25,15 @@ function readJson<Content>(filePath: string): Content {
 }
 
 function runCli(...args: string[]): string {
-  return execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
+  const { status, stdout } = spawnSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
     env: { CLEARWELL_API_URL: 'https://api.example.com', ...process.env },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    exitWithMessage(`${stdout}\nreact-native ${args.join(' ')} failed`);
+  }
+  return stdout;
 }
 
 function formatSize(filePath: string): string {
