@@ -51,7 +51,7 @@ class FakeGooglePlay:
         http_mock.post(TOKEN_URL, json={"access_token": "access-token", "expires_in": 3600})
 
     def set_response(self, token, **response):
-        self.http_mock.upsert("GET", f"{PURCHASES_URL}/subscriptionsv2/tokens/{token}", **response)
+        return self.http_mock.upsert("GET", f"{PURCHASES_URL}/subscriptionsv2/tokens/{token}", **response)
 
     def expect_acknowledgement(self, product_id, token, status=200):
         url = f"{PURCHASES_URL}/subscriptions/{product_id}/tokens/{token}:acknowledge"
