@@ -1,0 +1,113 @@
+import { getResponseData } from '../../utils/api/client';
+import { hasErrorCode } from '../../utils/api/errors';
+import { splitIntoBatches } from '../../utils/collections';
+import type { AnyRecord } from '../../utils/records/recordTypes';
+import { getRecordKey, MAX_RECORDS_PER_TRANSACTION, updateEntries } from '../storage/entries';
+import { type Change, readOutbox, removeFromOutbox } from '../storage/outbox';
+import { readPropertyState } from '../storage/propertyState';
+import type { Entry } from '../storage/shards';
+import type { PropertyContext } from './context';
+import { recordRejections } from './rejections';
+
+export const MAX_CHANGES_PER_PUSH = 500;
+
+export interface ChangeOutcome {
+  change: Change;
+  /** Null if the server took the change, as the current version or into the history. */
+  rejectionReason: string | null;
+  /** The server's current version, if it sent one. */
+  serverRecord: AnyRecord | null;
+}
+
+export function rejectAll(changes: Change[], rejectionReason: string): ChangeOutcome[] {
+  return changes.map((change) => ({ change, rejectionReason, serverRecord: null }));
+}
+
+/** Pushes at most `MAX_CHANGES_PER_PUSH` changes, and returns an outcome for each, in order. */
+export async function sendChanges(
+  { api, propertyId }: PropertyContext,
+  changes: Change[],
+): Promise<ChangeOutcome[]> {
+  const body = {
+    propertyId,
+    changes: changes.map(({ changeId, type, baseUpdatedAt, record }) => ({
+      changeId,
+      type,
+      baseUpdatedAt,
+      record,
+    })),
+  };
+  try {
+    const { results } = await getResponseData(api.POST('/sync/push', { body }));
+    const resultsById = new Map(results.map((result) => [result.changeId, result]));
+    return changes.map((change) => {
+      const result = resultsById.get(change.changeId);
+      if (!result) {
+        throw new Error(`The push response has no result for changeId ${change.changeId}`);
+      }
+      const rejectionReason = result.status === 'rejected' ? (result.reason ?? 'invalid_record') : null;
+      return { change, rejectionReason, serverRecord: result.record };
+    });
+  } catch (error) {
+    // The code, not the status: a 403 from a proxy or a captive portal says nothing about the user's role.
+    if (hasErrorCode(error, 'forbidden')) {
+      return rejectAll(changes, 'forbidden');
+    }
+    throw error;
+  }
+}
+
+/** A later edit of the record has another `changeId`, so it stays pending. */
+function applyOutcome(
+  entry: Entry,
+  { change, rejectionReason, serverRecord }: ChangeOutcome,
+  generation: number,
+): Entry {
+  return {
+    ...entry,
+    ...(serverRecord && { synced: serverRecord, generation }),
+    ...(rejectionReason === 'record_purged' && { synced: null }),
+    ...(entry.pendingChangeId === change.changeId && { pending: null, pendingChangeId: null }),
+  };
+}
+
+/** A change leaves the outbox in the same write that stores its result or lists it as rejected. */
+async function settleChanges(context: PropertyContext, outcomes: ChangeOutcome[]): Promise<void> {
+  const { database, propertyId } = context;
+  for (const batch of splitIntoBatches(outcomes, MAX_RECORDS_PER_TRANSACTION)) {
+    await database.transact(async (transaction) => {
+      const { generation } = await readPropertyState(transaction, propertyId);
+      await recordRejections(transaction, context, batch);
+      await updateEntries(
+        transaction,
+        propertyId,
+        batch.map((outcome) => ({
+          ...getRecordKey(outcome.change),
+          apply: (entry) => applyOutcome(entry, outcome, generation),
+        })),
+      );
+      await removeFromOutbox(
+        transaction,
+        propertyId,
+        batch.map(({ change }) => change.changeId),
+      );
+    });
+  }
+}
+
+/** Passes the outbox to `getOutcomes`, oldest changes first, until it is empty. */
+export async function drainOutbox(
+  context: PropertyContext,
+  getOutcomes: (changes: Change[]) => Promise<ChangeOutcome[]>,
+): Promise<void> {
+  const { database, propertyId } = context;
+  const readBatch = (): Promise<Change[]> =>
+    database.transact((transaction) => readOutbox(transaction, propertyId, MAX_CHANGES_PER_PUSH));
+  for (let changes = await readBatch(); changes.length > 0; changes = await readBatch()) {
+    await settleChanges(context, await getOutcomes(changes));
+  }
+}
+
+export function pushOutbox(context: PropertyContext): Promise<void> {
+  return drainOutbox(context, (changes) => sendChanges(context, changes));
+}

@@ -1,0 +1,58 @@
+import { getResponseData } from '../../utils/api/client';
+import { hasErrorCode } from '../../utils/api/errors';
+import type { ServerStatus } from '../../utils/api/types';
+import { loadPropertyState, type PropertyContext, savePropertyState } from './context';
+import { findPropertyStatus, isRestoring, needsFullPull, planFullPull, wasServerRestored } from './plan';
+import { pullRecords } from './pull';
+import { pushOutbox } from './push';
+import { removePurgedRecords, resendLostRecords } from './reconciliation';
+
+function fetchStatus({ api }: PropertyContext): Promise<ServerStatus> {
+  return getResponseData(api.GET('/sync/status'));
+}
+
+function beginFullPull(context: PropertyContext, status: ServerStatus): Promise<void> {
+  return savePropertyState(context, (state) => planFullPull(state, status, context.propertyId));
+}
+
+async function pullOrRestart(context: PropertyContext): Promise<void> {
+  try {
+    await pullRecords(context);
+  } catch (error) {
+    if (!hasErrorCode(error, 'cursor_expired')) {
+      throw error;
+    }
+    // Only a status from after the refusal tells a purge from a restore.
+    await beginFullPull(context, await fetchStatus(context));
+    await pullRecords(context);
+  }
+}
+
+/** Removes nothing if a restore came during the full pull. The next sync then finds the restore. */
+async function finishPurge(context: PropertyContext): Promise<void> {
+  const state = await loadPropertyState(context);
+  if (
+    state.reconciliation === 'remove' &&
+    !wasServerRestored(state, await fetchStatus(context), context.propertyId)
+  ) {
+    await removePurgedRecords(context);
+  }
+}
+
+/** Every step stores its progress, so the next sync continues after a failure or a kill at any point. */
+export async function syncProperty(context: PropertyContext): Promise<void> {
+  const { status, propertyId } = context;
+  if (needsFullPull(await loadPropertyState(context), status, propertyId)) {
+    await beginFullPull(context, status);
+  }
+  // Lost records go back before the outbox, whose changes may have them as parents.
+  if (isRestoring(await loadPropertyState(context))) {
+    if (findPropertyStatus(status, propertyId)) {
+      await pullOrRestart(context);
+    }
+    await resendLostRecords(context);
+  }
+  await pushOutbox(context);
+  await pullOrRestart(context);
+  await finishPurge(context);
+}
