@@ -1,7 +1,7 @@
 import { quoteCell } from './cells';
 import { FIELD_LABELS, getFieldParameter } from './columnFields';
 import { recognizeHeader, type HeaderMatch } from './recognizeHeader';
-import type { ColumnAssignment, CsvError, CsvTable } from './types';
+import type { ColumnAssignment, ColumnField, CsvError, CsvTable } from './types';
 
 const IGNORED: ColumnAssignment = { field: null, unit: null };
 
@@ -47,7 +47,7 @@ export function checkAssignments(table: CsvTable, assignments: ColumnAssignment[
   }
   const matches = table.headers.map(recognizeHeader);
   return matches.flatMap((match, index): CsvError[] => {
-    const used = match && matches[assignments.findIndex(({ field }) => field === match.field)];
+    const used = match && matches[findColumn(assignments, match.field)];
     if (!used || assignments[index]?.field || !isRepeatedResult(match, used)) {
       return [];
     }
@@ -55,6 +55,11 @@ export function checkAssignments(table: CsvTable, assignments: ColumnAssignment[
     const message = `Column ${index + 1}, ${name}, is left out because another column is ${FIELD_LABELS[match.field]}.`;
     return [{ scope: 'column', line, message }];
   });
+}
+
+/** Returns the index of the column that holds `field`, or -1. */
+export function findColumn(assignments: ColumnAssignment[], field: ColumnField): number {
+  return assignments.findIndex((assignment) => assignment.field === field);
 }
 
 function findBestIndex(matches: (HeaderMatch | null)[], { field }: HeaderMatch): number {

@@ -46,9 +46,7 @@ export function quoteCell(cell: string): string {
 }
 
 /** Wraps `parse` so that it runs once for each distinct cell: a column of test results has few. */
-export function memoizeByCell<Result extends object | boolean | string | null>(
-  parse: (cell: string) => Result,
-): (cell: string) => Result {
+export function memoizeByCell<Result>(parse: (cell: string) => Result): (cell: string) => Result {
   const results = new Map<string, Result>();
   return (cell) => {
     let result = results.get(cell);

@@ -29,11 +29,11 @@ export const COLUMN_FIELDS = Object.keys(FIELD_LABELS) as ColumnField[];
 export const FIELD_ALIASES: Partial<Record<ColumnField, string[]>> = {
   date: ['date time', 'date and time', 'local time', 'taken at', 'tested at', 'measured at', 'timestamp', 'recorded at', 'logged at', 'created at', 'datum', 'fecha', 'when', 'day'],
   time: ['time of day', 'hour', 'uhrzeit', 'zeit', 'hora', 'heure'],
-  fc: ['fc', 'fac', 'fcl', 'free cl', 'free chlor', 'chlorine free', 'cl free', 'dpd1', 'free', 'freies chlor', 'cloro libre', 'chlore libre', 'chlorine', 'cl', 'chlor', 'cloro', 'chlore'],
+  fc: ['fc', 'fac', 'fcl', 'free cl', 'free chlor', 'chlorine free', 'cl free', 'dpd1', 'free', 'freies chlor', 'cloro libre', 'chlore libre', 'chlorine', 'cl', 'cl2', 'chlor', 'cloro', 'chlore'],
   bromine: ['br', 'br2', 'total bromine', 'brom'],
   ph: ['ph wert'],
   cc: ['cc', 'cac', 'ccl', 'combined cl', 'comb cl', 'comb chlorine', 'chlorine combined', 'cl combined', 'combined', 'chloramines', 'chloramine'],
-  totalChlorine: ['tc', 'tcl', 'total cl', 'tot cl', 'total chlor', 'chlorine total', 'cl total', 'dpd3', 'cloro total', 'chlore total'],
+  totalChlorine: ['tc', 'tcl', 'total cl', 'total cl2', 'tot cl', 'total chlor', 'chlorine total', 'cl total', 'dpd3', 'cloro total', 'chlore total'],
   tempF: ['temp', 'temperatur', 'temperatura', 'wassertemperatur'],
   orp: ['redox', 'oxidation reduction potential'],
   ta: ['total alkalinity', 'ta', 'alk', 'total alk', 'tot alk', 't alk', 'alkalinity total', 'alkalinitat', 'alcalinidad', 'alcalinite'],
@@ -47,7 +47,7 @@ export const FIELD_ALIASES: Partial<Record<ColumnField, string[]>> = {
   batherCount: ['bather count', 'bather load', 'bather', 'number of bathers', 'no of bathers', 'swimmers', 'total bathers', 'attendance'],
   isDrainVisible: ['drain visible', 'is drain visible', 'bottom visible'],
   isBackwashed: ['backwashed', 'backwash', 'filter backwash', 'is backwashed'],
-  initials: ['initial', 'init', 'operator initials', 'staff initials', 'tester initials', 'tech initials', 'tested by', 'checked by', 'logged by', 'recorded by', 'by', 'operator', 'tester', 'technician', 'tech', 'staff', 'employee', 'inspector'],
+  initials: ['initial', 'init', 'operator initials', 'staff initials', 'tester initials', 'tech initials', 'tested by', 'checked by', 'logged by', 'recorded by', 'by', 'operator', 'tester', 'technician', 'tech', 'staff', 'employee', 'inspector', 'signature'],
   note: ['note', 'comments', 'comment', 'remarks', 'remark', 'observations', 'memo', 'notizen', 'notas'],
   poolName: ['pool name', 'body of water', 'pool spa', 'pool or spa', 'venue', 'facility name', 'facility', 'location', 'site'],
 };

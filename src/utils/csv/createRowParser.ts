@@ -3,6 +3,7 @@ import { deriveCombinedChlorine } from '../readings/readingInput';
 import { MAX_NOTE_LENGTH } from '../readings/readingSchema';
 import type { ParameterId } from '../records/types';
 import { formatValueWithUnit } from '../units/parameterUnits';
+import { findColumn } from './assignColumns';
 import { CellError, memoizeByCell } from './cells';
 import { FIELD_LABELS, getFieldParameter } from './columnFields';
 import type { FileFormat } from './inferFormat';
@@ -10,7 +11,7 @@ import { parseDateCell } from './parseDate';
 import { formatMinutes, parseTimeCell, parseUtcOffsetCell, SECONDS_PER_DAY } from './parseTime';
 import { parseValueCell, type CellValue } from './parseValue';
 import { parseCheckCell, parseInitialsCell, parseTextCell } from './textCells';
-import type { ColumnAssignment, ColumnField, CsvError, CsvRecord, CsvRow, CsvTable } from './types';
+import type { ColumnAssignment, CsvError, CsvRecord, CsvRow, CsvTable } from './types';
 
 type CellReader = (cell: string, row: CsvRow) => void;
 
@@ -75,12 +76,10 @@ function createTimeReader(
   assignments: ColumnAssignment[],
   { dateOrder }: FileFormat,
 ): (cells: string[], row: CsvRow) => void {
-  const findColumn = (field: ColumnField) =>
-    assignments.findIndex((assignment) => assignment.field === field);
   const [dateIndex, timeIndex, offsetIndex] = [
-    findColumn('date'),
-    findColumn('time'),
-    findColumn('utcOffset'),
+    findColumn(assignments, 'date'),
+    findColumn(assignments, 'time'),
+    findColumn(assignments, 'utcOffset'),
   ];
   const isUtcColumn = /(^|[^a-z])utc\b/i.test(`${table.headers[dateIndex]} ${table.headers[timeIndex]}`);
   const parseDate = memoizeByCell((cell) => parseDateCell(cell, dateOrder));

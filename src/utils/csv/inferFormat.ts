@@ -1,14 +1,9 @@
+import { findColumn } from './assignColumns';
+import { quoteCell } from './cells';
 import { getFieldParameter } from './columnFields';
 import { readDateCandidates } from './parseDate';
 import { isPossibleTemperature, readUnitlessTemperature, type DecimalMark } from './parseValue';
-import type {
-  ColumnAssignment,
-  ColumnField,
-  CsvOptions,
-  CsvTable,
-  DateOrder,
-  TemperatureUnit,
-} from './types';
+import type { ColumnAssignment, CsvError, CsvOptions, CsvTable, DateOrder, TemperatureUnit } from './types';
 
 /** The conventions of a file. Null means that the file does not settle it, or does not depend on it. */
 export interface FileFormat {
@@ -21,6 +16,7 @@ export interface FileFormat {
 type Evidence<Choice> = Choice | 'both' | null;
 
 const YEAR_FIRST = /^\d{4}/;
+const TWO_DIGIT_PARTS = /^(\d{2})[-/.](\d{1,2})[-/.](\d{2})\b/;
 /** A separator that is not followed by exactly three digits cannot group thousands. */
 const DECIMAL_MARK = /([.,])(?:\d{1,2}|\d{4,})(?![\d.,])|^\D*0([.,])\d/;
 
@@ -29,18 +25,37 @@ export function inferFormat(
   assignments: ColumnAssignment[],
   options: CsvOptions,
 ): FileFormat {
-  const findColumn = (field: ColumnField) =>
-    assignments.findIndex((assignment) => assignment.field === field);
-  const dateIndex = findColumn('date');
+  const dateIndex = findColumn(assignments, 'date');
   return {
     dateOrder:
       options.dateOrder ??
       readDateOrderHint(table.headers[dateIndex] ?? '') ??
       settleChoice(countCells(table, dateIndex), getDateEvidence),
     temperatureUnit:
-      options.temperatureUnit ?? settleChoice(countCells(table, findColumn('tempF')), getTemperatureEvidence),
+      options.temperatureUnit ??
+      settleChoice(countCells(table, findColumn(assignments, 'tempF')), getTemperatureEvidence),
     decimalMark: inferDecimalMark(table, assignments),
   };
+}
+
+/**
+ * Reports dates such as 25-07-03, which would otherwise be read as a day in 2003. A log has more distinct days than
+ * months or years, so the part that varies most is not the year.
+ */
+export function checkLeadingYears(table: CsvTable, assignments: ColumnAssignment[]): CsvError[] {
+  const dateIndex = findColumn(assignments, 'date');
+  const dates = table.records.flatMap(({ cells }) => {
+    const match = TWO_DIGIT_PARTS.exec(cells[dateIndex] ?? '');
+    return match ? [match] : [];
+  });
+  const countDistinct = (partIndex: number): number => new Set(dates.map((date) => date[partIndex])).size;
+  const [example] = dates;
+  const isLastPartDay = countDistinct(3) > Math.max(countDistinct(1), countDistinct(2));
+  if (!example || !isLastPartDay || dates.some((date) => Number(date[1]) <= 12)) {
+    return [];
+  }
+  const message = `Dates such as ${quoteCell(example[0])} may start with the year. Write the year with four digits.`;
+  return [{ scope: 'file', line: null, message }];
 }
 
 function countCells(table: CsvTable, columnIndex: number): Map<string, number> {
@@ -87,7 +102,7 @@ function readDateOrderHint(header: string): DateOrder | null {
   return /\bmm?[-/.]dd?[-/.]yy/i.test(header) ? 'monthFirst' : null;
 }
 
-function getDateEvidence(cell: string): Evidence<DateOrder> {
+export function getDateEvidence(cell: string): Evidence<DateOrder> {
   const candidates = YEAR_FIRST.test(cell) ? null : readDateCandidates(cell);
   if (!candidates || candidates.monthFirst === candidates.dayFirst) {
     return null;
@@ -98,7 +113,7 @@ function getDateEvidence(cell: string): Evidence<DateOrder> {
   return candidates.monthFirst ? 'monthFirst' : 'dayFirst';
 }
 
-function getTemperatureEvidence(cell: string): Evidence<TemperatureUnit> {
+export function getTemperatureEvidence(cell: string): Evidence<TemperatureUnit> {
   const degrees = readUnitlessTemperature(cell);
   // Some programs write 0 for "not measured", so it is no evidence of °C.
   if (!degrees) {

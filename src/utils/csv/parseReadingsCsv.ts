@@ -4,7 +4,7 @@ import { assignColumns, checkAssignments } from './assignColumns';
 import { getFieldParameter } from './columnFields';
 import { getDefaultUnit } from './columnUnits';
 import { createRowParser } from './createRowParser';
-import { inferFormat, type FileFormat } from './inferFormat';
+import { checkLeadingYears, inferFormat, type FileFormat } from './inferFormat';
 import { readTable } from './readTable';
 import type { ColumnAssignment, CsvError, CsvOptions, CsvRow, CsvTable } from './types';
 
@@ -15,7 +15,6 @@ export interface ParsedCsv {
   errors: CsvError[];
   /** How each column was read, with the unit that was applied. */
   assignments: ColumnAssignment[];
-  format: FileFormat;
 }
 
 /** Parses a CSV file of readings. It never throws for bad input, and never guesses a date order or temperature unit. */
@@ -29,7 +28,13 @@ export function* parseTable(table: CsvTable, options: CsvOptions): Task<ParsedCs
   const format = inferFormat(table, statedAssignments, options);
   const assignments = statedAssignments.map((assignment) => resolveUnit(assignment, format, options));
   const isRefused = table.errors.some(({ scope }) => scope === 'file');
-  const errors = isRefused ? table.errors : [...table.errors, ...checkAssignments(table, statedAssignments)];
+  const errors = isRefused
+    ? table.errors
+    : [
+        ...table.errors,
+        ...checkAssignments(table, statedAssignments),
+        ...checkLeadingYears(table, statedAssignments),
+      ];
   const rows: CsvRow[] = [];
   if (!errors.some(({ scope }) => scope === 'file')) {
     const parseRow = createRowParser(table, assignments, format);
@@ -43,7 +48,7 @@ export function* parseTable(table: CsvTable, options: CsvOptions): Task<ParsedCs
     });
   }
   errors.sort((first, second) => (first.line ?? 0) - (second.line ?? 0));
-  return { rows, errors, assignments, format };
+  return { rows, errors, assignments };
 }
 
 function resolveUnit(

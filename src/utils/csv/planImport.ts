@@ -5,7 +5,7 @@ import { EMPTY_PARAMETER_VALUES, PARAMETER_IDS } from '../records/parameters';
 import type { ParameterValues, Reading, ReadingContent } from '../records/types';
 import { getLocalDay, getLocalTime, getTakenInstant, MINUTE_MS } from '../time/localTime';
 import { roundTo } from '../units/numbers';
-import { visitInBatches, type Task } from './task';
+import { scaleProgress, visitInBatches, type Task } from './task';
 import type { CsvError, CsvRow } from './types';
 
 type ReadingTime = Pick<ReadingContent, 'takenAt' | 'utcOffsetMinutes'>;
@@ -38,10 +38,10 @@ export interface ImportPlan {
 export function* planImport(rows: CsvRow[], target: ImportTarget): Task<ImportPlan> {
   const plan: ImportPlan = { newReadings: [], presentCount: 0, deletedCount: 0, errors: [] };
   const existingById = new Map(target.readings.map((reading) => [reading.id, reading]));
-  const existingCounts = yield* countReadingsByKey(target.readings);
+  const existingCounts = yield* scaleProgress(countReadingsByKey(target.readings), 0, 0.2);
   const occurrences = new Map<string, number>();
 
-  yield* visitInBatches(rows, (row) => {
+  function planRow(row: CsvRow): void {
     const time = resolveTime(row, target);
     if (!time) {
       const message = `The date ${row.localTime.replace('T', ' ')} is in the future.`;
@@ -61,7 +61,9 @@ export function* planImport(rows: CsvRow[], target: ImportTarget): Task<ImportPl
     } else {
       plan.newReadings.push({ id, row, ...time });
     }
-  });
+  }
+
+  yield* scaleProgress(visitInBatches(rows, planRow), 0.2, 1);
   return plan;
 }
 

@@ -16,10 +16,12 @@ export interface HeaderMatch extends NameMatch {
 
 const FALLBACK_RANK = 100;
 const FILLER_WORD =
-  /^(water|pool|spa|test|tested|testing|sample|reading|readings|result|results|level|levels|value|measured|residual|available|concentration|am|pm|shallow|deep|end|of|in|as|or|deg|degrees|caco3|cl2|dpd\d?|\d+)$/;
+  /^(water|pool|spa|test|tested|testing|sample|reading|readings|result|results|level|levels|value|measured|residual|available|concentration|inspection|measurement|visit|start|name|number|am|pm|shallow|deep|end|of|in|as|or|deg|degrees|caco3|cl2|dpd\d?|\d+)$/;
 /** Marks a column of doses, goals or other units, which must not be read as test results. */
 const NON_RESULT_WORD =
-  /\b(add|added|additions?|dosed?|dosage|used|goal|setpoint|air|ambient|outside|oz|lbs?|gal|gallons?|kg|g|ml|l|cups?|tabs|tablets|dh|fh|gpg|mmol|meq|cm|ppb)\b|%/;
+  /\b(add|added|additions?|dosed?|dosage|used|goal|setpoint|air|ambient|outside|oz|lbs?|gal|gallons?|kg|g|ml|l|cups?|tabs|tablets|dh|fh|gpg|mmol|meq|cm|ppb)\b/;
+/** A percentage, or the products "pH+" and "pH-". */
+const NON_RESULT_SYMBOL = /%|^ph ?[+-]( ?\(|$)/;
 const QUALIFIER_WORD = /\b(total|combined|target|ideal|min|max)\b(?!:? ?[<>\d])/;
 const OTHER_DATE_WORD = /\b(next|due|last|previous|expir\w*|birth|updated?|modified|export\w*|print\w*)\b/;
 const NAME_SEPARATOR = /[()[\],:/]| - /;
@@ -51,8 +53,12 @@ export function recognizeHeader(header: string): HeaderMatch | null {
   }
   const text = normalizeHeader(header);
   const { unit, remainder } = extractHeaderUnit(text);
-  const match = matchName(remainder) ?? matchParts(remainder) ?? matchUnitOnly(text, remainder, unit);
-  if (!match || remainder.includes('%')) {
+  const match =
+    matchName(remainder) ??
+    matchParts(remainder) ??
+    matchTwoNames(remainder) ??
+    matchUnitOnly(text, remainder, unit);
+  if (!match || NON_RESULT_SYMBOL.test(remainder)) {
     return matchDatePhrase(text);
   }
   const parameterId = getFieldParameter(match.field);
@@ -67,11 +73,15 @@ export function isNonResultLabel(label: string): boolean {
 }
 
 function normalizeHeader(header: string): string {
-  return normalizeCell(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2').replace(/_/g, ' '))
+  return normalizeCell(
+    header
+      .replace(/\bo([CF])\b/, '°$1')
+      .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+      .replace(/_/g, ' '),
+  )
     .normalize('NFD')
     .replace(/[\u0300-\u036F]/g, '')
-    .replace(/\bf\.? ?c\b/, 'fc')
-    .replace(/\b([ct])\. ?([ch])\b/, '$1$2')
+    .replace(/\b([a-z])\. ?(?=[a-z]\b)/g, '$1')
     .replace(/(temp|temperature)([fc])$/, '$1 $2');
 }
 
@@ -105,6 +115,18 @@ function matchParts(text: string): NameMatch | undefined {
       : !NON_RESULT_WORD.test(part) && !QUALIFIER_WORD.test(part);
   });
   return isConsistent ? match : undefined;
+}
+
+/** Matches two names of one field, such as "Stabilizer CYA". */
+function matchTwoNames(text: string): NameMatch | undefined {
+  const words = splitWords(text);
+  for (let splitIndex = 1; splitIndex < words.length; splitIndex += 1) {
+    const match = MATCH_BY_NAME.get(words.slice(0, splitIndex).join(''));
+    if (match && match.field === matchName(words.slice(splitIndex).join(' '))?.field) {
+      return match;
+    }
+  }
+  return undefined;
 }
 
 function matchUnitOnly(text: string, remainder: string, unit: UnitId | null): NameMatch | undefined {

@@ -104,6 +104,17 @@ describe('day and month order', () => {
     expect(errors.every(({ question }) => question === 'dateOrder')).toBe(true);
   });
 
+  it('refuses dates that seem to start with a two-digit year', () => {
+    expect(parseDates(['25-07-03', '25-07-04'])).toMatchObject({
+      rows: [],
+      errors: [{ scope: 'file', message: expect.stringContaining('may start with the year') }],
+    });
+  });
+
+  it('reads a monthly log with two-digit years', () => {
+    expect(parseDates(['15/12/24', '15/01/25']).days).toEqual(['2024-12-15', '2025-01-15']);
+  });
+
   it('rejects the one date that contradicts the others', () => {
     expect(parseDates(['8/22/2025', '8/23/2025', '24/8/2025'])).toMatchObject({
       days: ['2025-08-22', '2025-08-23'],
