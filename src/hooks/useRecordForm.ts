@@ -18,6 +18,8 @@ export interface RecordForm<Values extends FormikValues> {
   submit: () => void;
   isSaving: boolean;
   hasSaveFailed: boolean;
+  /** What `save` threw, or null. */
+  saveError: unknown;
 }
 
 /** A form that saves once, keeps its values when the save fails, and asks before it discards them. */
@@ -52,5 +54,6 @@ export function useRecordForm<Values extends FormikValues, Result>(
     submit: submission.run,
     isSaving: submission.isRunning,
     hasSaveFailed: submission.error !== null,
+    saveError: submission.error,
   };
 }

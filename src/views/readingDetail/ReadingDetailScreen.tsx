@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ReadingClosureNotice } from '../../components/compliance/ReadingClosureNotice';
+import { AdditionList } from '../../components/dosing/AdditionList';
 import { Notice } from '../../components/Notice';
 import { LsiHero } from '../../components/readings/LsiHero';
 import { type LoadedReading, ReadingGate } from '../../components/readings/ReadingGate';
@@ -96,6 +97,7 @@ function ReadingDetail(props: LoadedReading): ReactElement {
           </Card>
         </Section>
       )}
+      <AdditionList reading={reading} additions={additions} />
       {isEditable && (
         <Button
           label="Log a chemical addition"
