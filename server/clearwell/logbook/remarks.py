@@ -54,14 +54,22 @@ def list_incident_remarks(incident: Incident, options: DisplayOptions) -> list[R
     if incident.hold_started_at:
         response.append(f"Hold started {_format_timestamp(incident.hold_started_at, offset, options)}.")
     if incident.resolved_at:
-        response.append(f"Resolved {_format_timestamp(incident.resolved_at, offset, options)}.")
+        response.append(f"Ended {_format_timestamp(incident.resolved_at, offset, options)}.")
     else:
-        response.append("Not resolved yet.")
+        response.append("Not ended yet.")
     return [
         Remark("alert", f"Contamination incident: {INCIDENT_NAMES[incident.kind]}"),
         Remark("note", " ".join(response)),
+        *([Remark("alert", "The hold was not completed")] if _has_ended_early(incident) else []),
         *([Remark("note", incident.note)] if incident.note else []),
     ]
+
+
+def _has_ended_early(incident: Incident) -> bool:
+    if incident.resolved_at is None:
+        return False
+    started_at = incident.hold_started_at
+    return started_at is None or incident.resolved_at < started_at + timedelta(minutes=incident.hold_minutes)
 
 
 def _format_timestamp(instant: datetime, utc_offset_minutes: int, options: DisplayOptions) -> str:

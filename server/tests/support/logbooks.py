@@ -164,7 +164,7 @@ def _build_event_changes(pool):
             occurredAt=format_february_time(days=15 + index),
             holdMinutes=[25, 765, 1680][index],
             holdStartedAt=format_february_time(days=15 + index, hours=1) if index else None,
-            resolvedAt=format_february_time(days=17 + index) if index == 1 else None,
+            resolvedAt=[format_february_time(days=16), format_february_time(days=18), None][index],
             note="Shallow end" if index else "",
         )
         for index, kind in enumerate(get_args(IncidentKind))

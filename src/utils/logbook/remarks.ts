@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { describeAddition } from '../chemistry/formatAmount';
-import { INCIDENT_LABELS } from '../compliance/contamination';
+import { INCIDENT_LABELS, isHoldComplete } from '../compliance/contamination';
 import type { DisplayOptions } from '../readings/readingChanges';
 import { describeEdits } from '../readings/readingHistory';
 import { isEnteredLate } from '../readings/readingTime';
@@ -74,11 +74,13 @@ export function listIncidentRemarks(incident: Incident, options: DisplayOptions)
   const response = [
     `Hold ${formatLimit('fc', holdPpm, options.units)} ppm for ${formatDuration(holdMinutes)}.`,
     ...(holdStartedAt ? [`Hold started ${formatInstant(holdStartedAt)}.`] : []),
-    resolvedAt ? `Resolved ${formatInstant(resolvedAt)}.` : 'Not resolved yet.',
+    resolvedAt ? `Ended ${formatInstant(resolvedAt)}.` : 'Not ended yet.',
   ];
+  const hasEndedEarly = resolvedAt !== null && !isHoldComplete(incident, Date.parse(resolvedAt));
   return [
     { kind: 'alert', text: `Contamination incident: ${INCIDENT_LABELS[kind].toLowerCase()}` },
     { kind: 'note', text: response.join(' ') },
+    ...(hasEndedEarly ? [{ kind: 'alert' as const, text: 'The hold was not completed' }] : []),
     ...listNoteRemarks(incident.note),
   ];
 }

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReadingLocator } from '../../utils/readings/readingLocator';
+import type { DaySpan } from '../../utils/trends/span';
 
 export type PropertiesStackParamList = {
   Properties: undefined;
@@ -11,7 +12,7 @@ export type PropertiesStackParamList = {
 export type TabParamList = {
   PropertiesTab: NavigatorScreenParams<PropertiesStackParamList> | undefined;
   Calculator: { poolId: string } | undefined;
-  Trends: { poolId: string } | undefined;
+  Trends: { poolId: string; span?: DaySpan } | undefined;
   Logbook: { propertyId: string; poolId?: string } | undefined;
   Settings: undefined;
 };

@@ -15,7 +15,7 @@ from clearwell.logbook.pdf.table_layout import (
     calculate_table_layout,
     list_table_rows,
 )
-from clearwell.logbook.pdf.text import MUTED_COLOR, PRIMARY_COLOR, TEXT_COLOR, TextStyle, draw_text
+from clearwell.logbook.pdf.text import MUTED_COLOR, PRIMARY_COLOR, TEXT_COLOR, TextLayer, TextStyle
 from clearwell.logbook.types import Column, Logbook, PoolMonth
 
 PAGE_SIZES = {"letter": landscape(LETTER), "a4": landscape(A4)}
@@ -54,8 +54,10 @@ def render_pdf(logbook: Logbook) -> bytes:
         canvas.setAuthor("Clearwell")
         for page_number, page in enumerate(pages, start=1):
             canvas.translate(MARGIN, MARGIN)
-            _draw_page(canvas, page, width, height)
-            _draw_footer(canvas, logbook, f"Page {page_number} of {len(pages)}", width)
+            layer = TextLayer(canvas)
+            _draw_page(layer, page, width, height)
+            _draw_footer(layer, logbook, f"Page {page_number} of {len(pages)}", width)
+            layer.draw()
             canvas.showPage()
         canvas.save()
     return output.getvalue()
@@ -80,20 +82,20 @@ def _paginate(logbook: Logbook, pool_month: PoolMonth, width: float, height: flo
     return pages
 
 
-def _draw_page(canvas: Canvas, page: Page, width: float, height: float) -> None:
+def _draw_page(layer: TextLayer, page: Page, width: float, height: float) -> None:
     for label in page.heading.labels:
-        draw_text(canvas, label.text, label.style, label.x, height - label.offset, label.align)
-    draw_rule(canvas, 0, width, height - page.heading.rule_offset, PRIMARY_COLOR, thickness=2)
+        layer.add_text(label.text, label.style, label.x, height - label.offset, label.align)
+    draw_rule(layer.canvas, 0, width, height - page.heading.rule_offset, PRIMARY_COLOR, thickness=2)
     if page.layout and page.rows:
-        draw_table(canvas, page.columns, page.rows, page.layout, height - page.heading.height)
+        draw_table(layer, page.columns, page.rows, page.layout, height - page.heading.height)
     if page.has_signature:
         for text, start, end in SIGNATURE_FIELDS:
-            draw_rule(canvas, start * width, end * width, FOOTER_HEIGHT + 14, TEXT_COLOR)
-            draw_text(canvas, text, TextStyle(9, MUTED_COLOR), start * width, FOOTER_HEIGHT + 2)
+            draw_rule(layer.canvas, start * width, end * width, FOOTER_HEIGHT + 14, TEXT_COLOR)
+            layer.add_text(text, TextStyle(9, MUTED_COLOR), start * width, FOOTER_HEIGHT + 2)
 
 
-def _draw_footer(canvas: Canvas, logbook: Logbook, page_label: str, width: float) -> None:
+def _draw_footer(layer: TextLayer, logbook: Logbook, page_label: str, width: float) -> None:
     style = TextStyle(FONT_SIZE, MUTED_COLOR)
     export_note = f"Exported {format_day(logbook.export_day)}, {logbook.export_day.year} with Clearwell"
-    draw_text(canvas, LEGEND, style, 0, 0)
-    draw_text(canvas, f"{export_note} · {page_label}", style, width, 0, "right")
+    layer.add_text(LEGEND, style, 0, 0)
+    layer.add_text(f"{export_note} · {page_label}", style, width, 0, "right")

@@ -20,6 +20,11 @@ CELL_PADDING = 3.5
 # Sets left-aligned text off from the right-aligned column before it.
 TEXT_INDENT = 10
 MIN_REMARKS_WIDTH = 140
+# Room beyond this width spreads the other columns.
+PREFERRED_REMARKS_WIDTH = 210
+MAX_SPREAD_FACTOR = 1.4
+# Remarks that take more extra lines than this in their column go below the values.
+MAX_EXTRA_LINE_COUNT = 2
 # A longer row would not fit on a page, and continues in another row.
 MAX_ROW_LINE_COUNT = 24
 
@@ -72,7 +77,8 @@ def calculate_table_layout(pool_month: PoolMonth, width: float) -> TableLayout:
     ]
     widths[-1] += TEXT_INDENT - 2 * CELL_PADDING
     has_remarks_column = width - sum(widths) >= MIN_REMARKS_WIDTH
-    scale = 1 if has_remarks_column else width / sum(widths)
+    spread_factor = max(1, min((width - PREFERRED_REMARKS_WIDTH) / sum(widths), MAX_SPREAD_FACTOR))
+    scale = spread_factor if has_remarks_column else width / sum(widths)
     return TableLayout(
         width=width,
         column_edges=[edge * scale for edge in accumulate(widths)],
@@ -91,24 +97,33 @@ def list_table_rows(pool_month: PoolMonth, layout: TableLayout) -> list[TableRow
 
 
 def _wrap_row(row: Row, day_label: str, is_day_start: bool, layout: TableLayout) -> TableRow:
-    is_beside_values = bool(row.cells) and layout.has_remarks_column
-    remarks_x = layout.column_edges[-1 if is_beside_values else 1] + TEXT_INDENT
     remarks = row.remarks
     if row.initials and not row.cells:
         # An event's text spans the initials column, so its first remark carries them.
         remarks = [Remark(remarks[0].kind, f"{remarks[0].text} ({row.initials})"), *remarks[1:]]
-    return TableRow(
+    wide_x = layout.column_edges[1] + TEXT_INDENT
+    wide_row = TableRow(
         row=row,
         day_label=day_label,
         is_day_start=is_day_start,
-        remarks_x=remarks_x,
-        first_remark_line_index=1 if row.cells and not is_beside_values else 0,
-        remark_lines=[
-            Remark(kind, line)
-            for kind, text in remarks
-            for line in wrap_text(text, REMARK_STYLES[kind], layout.width - remarks_x - CELL_PADDING)
-        ],
+        remarks_x=wide_x,
+        first_remark_line_index=1 if row.cells else 0,
+        remark_lines=_wrap_remarks(remarks, layout.width - wide_x),
     )
+    if row.cells and layout.has_remarks_column:
+        column_x = layout.column_edges[-1] + TEXT_INDENT
+        lines = _wrap_remarks(remarks, layout.width - column_x)
+        if len(lines) <= len(wide_row.remark_lines) + MAX_EXTRA_LINE_COUNT:
+            return replace(wide_row, remarks_x=column_x, first_remark_line_index=0, remark_lines=lines)
+    return wide_row
+
+
+def _wrap_remarks(remarks: list[Remark], width: float) -> list[Remark]:
+    return [
+        Remark(kind, line)
+        for kind, text in remarks
+        for line in wrap_text(text, REMARK_STYLES[kind], width - CELL_PADDING)
+    ]
 
 
 def _split_long_row(table_row: TableRow) -> list[TableRow]:

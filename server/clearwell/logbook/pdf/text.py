@@ -2,12 +2,12 @@
 
 import re
 import unicodedata
-from dataclasses import dataclass
 from functools import cache, lru_cache
 from itertools import groupby
 from pathlib import Path
-from typing import Literal
+from typing import Literal, NamedTuple
 
+from reportlab.lib.colors import HexColor
 from reportlab.pdfbase import pdfmetrics
 from reportlab.pdfbase.cidfonts import UnicodeCIDFont
 from reportlab.pdfbase.ttfonts import TTFont
@@ -31,8 +31,7 @@ PRIMARY_COLOR = "#066B86"
 DANGER_COLOR = "#B8262F"
 
 
-@dataclass(frozen=True)
-class TextStyle:
+class TextStyle(NamedTuple):
     size: float
     color: str = TEXT_COLOR
     font: str = REGULAR_FONT
@@ -95,20 +94,30 @@ def wrap_text(text: str, style: TextStyle, max_width: float) -> list[str]:
     return lines
 
 
-def draw_text(
-    canvas: Canvas,
-    text: str,
-    style: TextStyle,
-    x: float,
-    baseline: float,
-    align: Literal["left", "right"] = "left",
-) -> None:
-    if not text:
-        return
-    runs = _split_runs(text, style.font)
-    text_object = canvas.beginText(x - measure_text(text, style) if align == "right" else x, baseline)
-    text_object.setFillColor(style.color)
-    for font, run in runs:
-        text_object.setFont(font, style.size)
-        text_object.textOut(run)
-    canvas.drawText(text_object)
+class TextLayer:
+    """Collects a page's text in one PDF text object. One for each cell takes four times as long."""
+
+    def __init__(self, canvas: Canvas) -> None:
+        self.canvas = canvas
+        self._text_object = canvas.beginText()
+        self._color = ""
+        self._font = ("", 0.0)
+
+    def add_text(
+        self, text: str, style: TextStyle, x: float, baseline: float, align: Literal["left", "right"] = "left"
+    ) -> None:
+        if not text:
+            return
+        if style.color != self._color:
+            self._color = style.color
+            self._text_object.setFillColor(HexColor(style.color))
+        self._text_object.setTextOrigin(x - measure_text(text, style) if align == "right" else x, baseline)
+        for font, run in _split_runs(text, style.font):
+            if (font, style.size) != self._font:
+                self._font = (font, style.size)
+                self._text_object.setFont(font, style.size)
+            self._text_object.textOut(run)
+
+    def draw(self) -> None:
+        """Draws the text over every shape of the page."""
+        self.canvas.drawText(self._text_object)

@@ -1,10 +1,11 @@
 import type { LogbookRow, PoolMonth } from '../types';
-import { estimateRowHeight, PAGE_HEIGHT, type TableLayout } from './tableLayout';
+import { layOutRow, PAGE_HEIGHT, type TableLayout } from './tableLayout';
 
 export interface PageRow {
   /** Set on the first row of a day and on the first row of a page. Otherwise empty. */
   dayLabel: string;
   row: LogbookRow;
+  hasRemarksBelow: boolean;
 }
 
 /** Heights of the parts around the rows, as the style sheet sets them. */
@@ -33,14 +34,15 @@ export function paginateRows(
   let freeHeight = bodyHeight - headings.firstPage;
   for (const { label, rows } of poolMonth.days) {
     for (const row of rows) {
+      const { height: rowHeight, hasRemarksBelow } = layOutRow(row, layout);
       // The signature line stays with the last row, so nobody signs an empty page.
-      const height = estimateRowHeight(row, layout) + (row === lastRow ? SIGNATURE_HEIGHT : 0);
+      const height = rowHeight + (row === lastRow ? SIGNATURE_HEIGHT : 0);
       if (height > freeHeight && page.length > 0) {
         page = [];
         pages.push(page);
         freeHeight = bodyHeight - headings.laterPages;
       }
-      page.push({ dayLabel: row === rows[0] || page.length === 0 ? label : '', row });
+      page.push({ dayLabel: row === rows[0] || page.length === 0 ? label : '', row, hasRemarksBelow });
       freeHeight -= height;
     }
   }

@@ -22,21 +22,19 @@ function renderRemarks(remarks: Remark[], columnSpan: number): string {
 }
 
 /** Each row is a `tbody`, because a row whose remarks go below its values takes two `tr` elements. */
-function renderRow({ dayLabel, row }: PageRow, { columnWidths, hasRemarksColumn }: TableLayout): string {
+function renderRow({ dayLabel, row, hasRemarksBelow }: PageRow, layout: TableLayout): string {
   const { time, initials, cells, remarks } = row;
   const start = `<tbody${dayLabel ? ' class="day"' : ''}><tr><th scope="row">${dayLabel}</th><td>${time}</td>`;
-  const initialsCell = `<td class="initials">${escapeHtml(initials)}</td>`;
-  const valueCount = columnWidths.length - 3;
+  const columnCountAfterTime = layout.columnWidths.length - (layout.hasRemarksColumn ? 1 : 2);
   if (cells.length === 0) {
-    const signedRemarks = appendInitials(remarks, initials);
-    return `${start}${renderRemarks(signedRemarks, valueCount + (hasRemarksColumn ? 2 : 1))}</tr></tbody>`;
+    return `${start}${renderRemarks(appendInitials(remarks, initials), columnCountAfterTime)}</tr></tbody>`;
   }
-  const values = start + cells.map(renderCell).join('') + initialsCell;
-  if (hasRemarksColumn) {
-    return `${values}${renderRemarks(remarks, 1)}</tr></tbody>`;
-  }
-  const remarksRow = `<tr class="below"><td colspan="2"></td>${renderRemarks(remarks, valueCount + 1)}</tr>`;
-  return `${values}</tr>${remarks.length > 0 ? remarksRow : ''}</tbody>`;
+  const values = `${cells.map(renderCell).join('')}<td class="initials">${escapeHtml(initials)}</td>`;
+  const remarksCell = layout.hasRemarksColumn ? renderRemarks(hasRemarksBelow ? [] : remarks, 1) : '';
+  const remarksRow = hasRemarksBelow
+    ? `<tr class="below"><td colspan="2"></td>${renderRemarks(remarks, columnCountAfterTime)}</tr>`
+    : '';
+  return `${start}${values}${remarksCell}</tr>${remarksRow}</tbody>`;
 }
 
 /** An event's text spans the initials column, so its first remark carries them. */
@@ -57,7 +55,7 @@ function renderHead(columns: LogbookColumn[], { hasRemarksColumn }: TableLayout)
 
 export function renderTable(columns: LogbookColumn[], rows: PageRow[], layout: TableLayout): string {
   const { columnWidths, fontScale } = layout;
-  const columnGroup = columnWidths.map((width) => `<col style="width:${Math.floor(width * fontScale)}px">`);
+  const columnGroup = columnWidths.map((width) => `<col style="width:${width}px">`);
   return (
     `<table style="font-size:${(FONT_SIZE * fontScale).toFixed(1)}px"><colgroup>${columnGroup.join('')}</colgroup>` +
     `${renderHead(columns, layout)}${rows.map((row) => renderRow(row, layout)).join('\n')}</table>`

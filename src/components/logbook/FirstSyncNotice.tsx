@@ -1,0 +1,14 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactElement } from 'react';
+import { useIsFirstSync } from '../../hooks/useIsFirstSync';
+import { Notice } from '../Notice';
+
+export function FirstSyncNotice(): ReactElement | null {
+  return useIsFirstSync() ? (
+    <Notice
+      icon={CloudDownload}
+      title="Downloading your logbook"
+      message="Some readings aren’t on this phone yet."
+    />
+  ) : null;
+}
