@@ -1,14 +1,11 @@
 import { useMemo } from 'react';
 import { NO_READINGS, readDeletedReadings } from '../store/records/readThunks';
 import { selectPoolRevision } from '../store/records/selectors';
+import { getRestoreDayCount } from '../utils/readings/readingTime';
 import type { Reading } from '../utils/records/types';
-import { DAY_MS } from '../utils/time/localTime';
 import { useAppSelector } from './useAppStore';
 import { type QueryStatus, useStoredQuery } from './useStoredQuery';
 import { useTimeContext } from './useTimeContext';
-
-/** The server purges a deleted record after this long. */
-const RESTORE_PERIOD_MS = 90 * DAY_MS;
 
 export interface DeletedReadingsQuery {
   status: QueryStatus;
@@ -23,10 +20,7 @@ export function useDeletedReadings(poolId: string): DeletedReadingsQuery {
   const query = useMemo(() => readDeletedReadings(poolId), [poolId]);
   const { status, result, retry } = useStoredQuery(query, revision, NO_READINGS);
   const readings = useMemo(
-    () =>
-      result.filter(
-        ({ deletedAt }) => deletedAt !== null && nowMs < Date.parse(deletedAt) + RESTORE_PERIOD_MS,
-      ),
+    () => result.filter(({ deletedAt }) => deletedAt !== null && getRestoreDayCount(deletedAt, nowMs) > 0),
     [result, nowMs],
   );
   return { status, readings, retry };
