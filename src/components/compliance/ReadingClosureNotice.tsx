@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { usePoolContext } from '../../hooks/usePoolContext';
+import { getReadingClosureWarnings } from '../../utils/compliance/closureWarnings';
+import type { Reading } from '../../utils/records/types';
+import { ClosureWarningNotice } from './ClosureWarningNotice';
+import { ClosePoolButton, PoolStatusNotice } from './PoolStatusNotice';
+
+/** Shows the closure warnings of `reading` until a later reading clears them. */
+export function ReadingClosureNotice({ reading }: { reading: Reading }): ReactElement | null {
+  const context = usePoolContext(reading.poolId);
+  if (!context || reading.deletedAt !== null) {
+    return null;
+  }
+  const { pool, summary, units, role } = context;
+  if (summary.latestReading?.id === reading.id && (summary.activeIncident || summary.activeClosure)) {
+    return <PoolStatusNotice poolId={pool.id} />;
+  }
+  const warnings = getReadingClosureWarnings(reading, pool, summary, units);
+  return warnings.length === 0 ? null : (
+    <ClosureWarningNotice warnings={warnings}>
+      {role !== 'viewer' && !summary.activeClosure && <ClosePoolButton poolId={pool.id} />}
+    </ClosureWarningNotice>
+  );
+}

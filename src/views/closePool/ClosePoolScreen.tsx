@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Chip, ChipRow } from '../../components/Chip';
+import { EditorPoolGate } from '../../components/compliance/EditorPoolGate';
+import { PoolEventFields } from '../../components/compliance/PoolEventFields';
+import { SaveFooter } from '../../components/SaveFooter';
+import { Screen } from '../../components/Screen';
+import { Footnote } from '../../components/Section';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import type { PoolContext } from '../../hooks/usePoolContext';
+import { usePoolEventStamp } from '../../hooks/usePoolEventStamp';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useToast } from '../../hooks/useToast';
+import { closePool } from '../../store/compliance/thunks';
+import { selectInitials } from '../../store/preferences/selectors';
+import { getClosureWarnings } from '../../utils/compliance/closureWarnings';
+import { closureSchema, type PoolEventValues } from '../../utils/compliance/poolEventForm';
+import type { RootScreenProps } from '../navigation/routes';
+
+const COMMON_REASONS = ['Maintenance', 'Cloudy water', 'Filtration off', 'Weather', 'Closed for the season'];
+
+export function ClosePoolScreen({ route }: RootScreenProps<'ClosePool'>): ReactElement {
+  return (
+    <EditorPoolGate poolId={route.params.poolId} title="Record a closure">
+      {(context) => <ClosureForm context={context} />}
+    </EditorPoolGate>
+  );
+}
+
+function ClosureForm({ context: { pool, summary, units } }: { context: PoolContext }): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const stampEvent = usePoolEventStamp();
+  const initials = useAppSelector(selectInitials);
+  const warningReasons = getClosureWarnings(pool, summary, units).map((warning) => warning.reason);
+  const form = useRecordForm<PoolEventValues, void>({
+    initialValues: { atMs: null, initials, note: warningReasons.join(' ') },
+    validationSchema: closureSchema,
+    save: (values) =>
+      dispatch(closePool({ poolId: pool.id, ...stampEvent(values), reason: values.note.trim() })),
+    onSaved: () => {
+      showToast(`${pool.name} is closed`);
+      navigation.goBack();
+    },
+  });
+  const { formik } = form;
+  return (
+    <Screen
+      title="Record a closure"
+      subtitle={pool.name}
+      kind="form"
+      footer={<SaveFooter label={`Close ${pool.kind}`} form={form} />}
+    >
+      <ChipRow>
+        {COMMON_REASONS.map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            isSelected={formik.values.note === reason}
+            onPress={() => void formik.setFieldValue('note', reason)}
+          />
+        ))}
+      </ChipRow>
+      <PoolEventFields formik={formik} noteLabel="Reason" timeLabel="Closed" />
+      <Footnote>
+        The closure appears in the logbook and its PDF. A closed day doesn’t count as a missed test.
+      </Footnote>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-round-plus';
+import { type ReactElement, useCallback, useState } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
+import { ErrorState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { OwnerOnlyScreen } from '../../components/readings/OwnerPoolGate';
+import { Screen } from '../../components/Screen';
+import { Footnote, Section } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
+import { OfflineNotice } from '../../components/team/OfflineNotice';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRequest } from '../../hooks/useRequest';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { fetchMembers } from '../../store/members/thunks';
+import { selectEffectiveRole, selectProperty } from '../../store/records/selectors';
+import { selectSyncStatus } from '../../store/sync/selectors';
+import { describeApiError } from '../../utils/api/errors';
+import type { Member } from '../../utils/api/teamTypes';
+import type { Property } from '../../utils/records/types';
+import type { RootScreenProps } from '../navigation/routes';
+import { MemberRow } from './MemberRow';
+import { SeatMeter } from './SeatMeter';
+import { useMemberActions } from './useMemberActions';
+
+const SECTIONS = [
+  { title: 'Team', status: 'active' },
+  { title: 'Pending invites', status: 'pending' },
+];
+
+export function MembersScreen({ route }: RootScreenProps<'Members'>): ReactElement {
+  const { propertyId } = route.params;
+  const property = useAppSelector((state) => selectProperty(state, propertyId));
+  const role = useAppSelector((state) => selectEffectiveRole(state, propertyId));
+  if (!property) {
+    return <UnavailableScreen recordName="property" />;
+  }
+  return role === 'owner' ? <MemberListScreen property={property} /> : <OwnerOnlyScreen title="Members" />;
+}
+
+function MemberListScreen({ property: { id: propertyId, name } }: { property: Property }): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const { now } = useTimeContext();
+  const lastSyncedAt = useAppSelector((state) => selectSyncStatus(state).lastSyncedAt);
+  const load = useCallback(() => dispatch(fetchMembers(propertyId)), [dispatch, propertyId]);
+  // A sync follows every change of the team, and a return to this screen follows an invite.
+  const { data: list, error, reload } = useRequest(load, `${lastSyncedAt} ${isFocused}`);
+  const getActions = useMemberActions(reload);
+  const [selected, setSelected] = useState<Member | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const hasFreeSeat = list !== null && list.usedSeatCount < list.seatLimit;
+
+  function openActions(member: Member): void {
+    setSelected(member);
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <Screen
+      title="Members"
+      subtitle={name}
+      footer={
+        <Button
+          label="Invite"
+          icon={UserPlus}
+          isDisabled={!isOnline || list === null}
+          onPress={() =>
+            hasFreeSeat
+              ? navigation.navigate('Invite', { propertyId })
+              : navigation.navigate('Upgrade', { reason: 'seats' })
+          }
+        />
+      }
+    >
+      <OfflineNotice action="see and manage members" />
+      {list === null && isOnline && error === null && <Skeleton cardHeight={76} />}
+      {list === null && isOnline && error !== null && (
+        <ErrorState title="Members couldn’t be loaded" message={describeApiError(error)} onRetry={reload} />
+      )}
+      {list && <SeatMeter seatLimit={list.seatLimit} usedSeatCount={list.usedSeatCount} />}
+      {SECTIONS.map(({ title, status }) => {
+        const members = list?.members.filter((member) => member.status === status) ?? [];
+        return (
+          members.length > 0 && (
+            <Section key={title} title={title}>
+              <ListGroup>
+                {members.map((member) => (
+                  <MemberRow
+                    key={member.id}
+                    member={member}
+                    nowMs={now.at}
+                    onPress={isOnline && member.role !== 'owner' ? () => openActions(member) : undefined}
+                  />
+                ))}
+              </ListGroup>
+            </Section>
+          )
+        );
+      })}
+      {list && (
+        <Footnote>
+          Editors log readings and add chemicals. Read-only members see readings, trends and logbooks.
+        </Footnote>
+      )}
+      {selected && (
+        <ActionSheet
+          title={selected.displayName ?? selected.email}
+          actions={getActions(selected)}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </Screen>
+  );
+}

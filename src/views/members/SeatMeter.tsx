@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { RADII, SPACING } from '../../components/theme/tokens';
+import { createThemedStyles } from '../../components/theme/useTheme';
+import type { MemberList } from '../../utils/api/teamTypes';
+import { PLANS } from '../../utils/billing/plans';
+
+export function SeatMeter({ seatLimit, usedSeatCount }: Omit<MemberList, 'members'>): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const hasLargerPlan = PLANS.some((plan) => plan.seatCount > seatLimit);
+  return (
+    <Card style={styles.card}>
+      <Row justify="space-between" gap="none" wrap style={styles.heading}>
+        <Text variant="bodyStrong">
+          {seatLimit === 0 ? 'Your plan has no seats' : `${usedSeatCount} of ${seatLimit} seats used`}
+        </Text>
+        {hasLargerPlan && (
+          <Button
+            label="Add seats"
+            variant="text"
+            size="small"
+            style={styles.link}
+            onPress={() => navigation.navigate('Upgrade', { reason: 'seats' })}
+          />
+        )}
+      </Row>
+      {seatLimit > 0 && (
+        <Row gap="xs" aria-hidden>
+          {Array.from({ length: seatLimit }, (_, index) => (
+            <View key={index} style={[styles.seat, index < usedSeatCount && styles.usedSeat]} />
+          ))}
+        </Row>
+      )}
+      {(seatLimit === 0 || usedSeatCount > seatLimit) && (
+        <Text variant="secondary" color="textMuted">
+          {usedSeatCount > 0
+            ? 'Everyone here keeps their access. New invites need a free seat.'
+            : 'Each person you invite takes one seat.'}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  heading: { minHeight: 44 },
+  link: { paddingHorizontal: 0 },
+  seat: { flex: 1, height: 8, borderRadius: RADII.pill, backgroundColor: colors.border },
+  usedSeat: { backgroundColor: colors.primary },
+}));

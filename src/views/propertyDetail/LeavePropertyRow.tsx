@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { RequestErrorNotice } from '../../components/team/RequestErrorNotice';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToast } from '../../hooks/useToast';
+import { leaveProperty } from '../../store/members/thunks';
+import type { Property } from '../../utils/records/types';
+
+export function LeavePropertyRow({ property }: { property: Property }): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const leave = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: `Leave ${property.name}?`,
+      message: 'Its logbook is removed from this phone. The readings you logged stay with the property.',
+      confirmLabel: 'Leave property',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(leaveProperty(property.id));
+      showToast(`You left ${property.name}`);
+      navigation.goBack();
+    }
+  });
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          title="Leave property"
+          subtitle={isOnline ? undefined : 'Needs a connection'}
+          icon={LogOut}
+          isDestructive
+          isDisabled={!isOnline}
+          onPress={leave.run}
+        />
+      </ListGroup>
+      <RequestErrorNotice error={leave.error} />
+    </>
+  );
+}
