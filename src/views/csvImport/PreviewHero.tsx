@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { Badge } from '../../components/Badge';
+import { HeroProgress } from '../../components/transfer/HeroProgress';
+import { TransferHero } from '../../components/transfer/TransferHero';
+import { formatSpan } from '../../utils/csv/formatSpan';
+import { hasOpenQuestion, type ImportPreview } from '../../utils/csv/previewImport';
+import { formatCount } from '../../utils/text';
+
+interface PreviewHeroProps {
+  poolName: string;
+  rowCount: number;
+  /** Null while it is being computed. */
+  preview: ImportPreview | null;
+  progress: number;
+}
+
+export function PreviewHero({ poolName, rowCount, preview, progress }: PreviewHeroProps): ReactElement {
+  if (!preview) {
+    return (
+      <TransferHero label="In this file" count={rowCount} noun="row" caption="Checking each one…">
+        <HeroProgress label="Checking the file" progress={progress} />
+      </TransferHero>
+    );
+  }
+  const blocker = describeBlocker(preview);
+  if (blocker) {
+    return (
+      <TransferHero label="In this file" count={rowCount} noun="row" caption={blocker}>
+        <Badge tone="onHero" label="Nothing is saved yet" />
+      </TransferHero>
+    );
+  }
+  return (
+    <TransferHero
+      label={`Add to ${poolName}`}
+      count={preview.newReadings.length}
+      noun="new reading"
+      caption={preview.span ? formatSpan(preview.span) : 'There is nothing to add'}
+    >
+      <SkippedBadges preview={preview} />
+    </TransferHero>
+  );
+}
+
+export function SkippedBadges({ preview }: { preview: ImportPreview }): ReactElement {
+  const { presentCount, deletedCount, rowErrors } = preview;
+  const formatLabel = (count: number, label: string): string => formatCount(count, label, label);
+  return (
+    <>
+      <Badge tone="onHero" icon={Check} label={formatLabel(presentCount - deletedCount, 'already present')} />
+      {deletedCount > 0 && <Badge tone="onHero" label={formatLabel(deletedCount, 'deleted earlier')} />}
+      <Badge
+        tone="onHero"
+        icon={rowErrors.length > 0 ? TriangleAlert : Check}
+        label={formatLabel(rowErrors.length, 'invalid')}
+      />
+    </>
+  );
+}
+
+function describeBlocker(preview: ImportPreview): string | null {
+  if (preview.fileErrors.some(({ scope }) => scope === 'file')) {
+    return 'They can’t be read yet';
+  }
+  return hasOpenQuestion(preview) ? 'Answer below to continue' : null;
+}

@@ -1,0 +1,130 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
+import { ReadErrorState } from '../../components/logbook/ReadErrorState';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { TextField } from '../../components/TextField';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectInitials } from '../../store/preferences/selectors';
+import type { CsvFile } from '../../store/transfer/importThunks';
+import { hasOpenQuestion } from '../../utils/csv/previewImport';
+import { areInitialsValid, normalizeInitials } from '../../utils/readings/initials';
+import type { Pool, UnitSystem } from '../../utils/records/types';
+import { formatCount } from '../../utils/text';
+import { ColumnList } from './ColumnList';
+import { FormatQuestions } from './FormatQuestions';
+import { InvalidRows } from './InvalidRows';
+import { PreviewHero } from './PreviewHero';
+import { ResultStep } from './ResultStep';
+import { SourcePoolQuestion } from './SourcePoolQuestion';
+import { useImportPreview } from './useImportPreview';
+import { useImportRun } from './useImportRun';
+
+interface ReviewStepProps {
+  file: CsvFile;
+  pool: Pool;
+  units: UnitSystem;
+  poolField: ReactNode;
+  onChangeFile: () => void;
+}
+
+export function ReviewStep({ file, pool, units, poolField, onChangeFile }: ReviewStepProps): ReactElement {
+  const { fileName, table } = file;
+  const { status, preview, progress, retry, answers, changeAnswers, changeColumn } = useImportPreview(
+    table,
+    pool,
+    units,
+  );
+  const [run, startImport] = useImportRun(pool.id);
+  const [initials, setInitials] = useState(useAppSelector(selectInitials));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  if (run) {
+    return (
+      <ResultStep
+        run={run}
+        pool={pool}
+        fileName={fileName}
+        onRetry={() => startImport(run.preview, run.initials)}
+      />
+    );
+  }
+  if (status === 'error') {
+    return (
+      <Screen title="Review import" subtitle={fileName}>
+        <ReadErrorState onRetry={retry} />
+      </Screen>
+    );
+  }
+
+  const newCount = preview && !hasOpenQuestion(preview) ? preview.newReadings.length : 0;
+  const missingInitialsCount = preview && newCount > 0 ? preview.missingInitialsCount : 0;
+  const isInitialsInvalid = missingInitialsCount > 0 && !areInitialsValid(initials);
+
+  function confirmImport(): void {
+    setIsSubmitted(true);
+    if (preview && !isInitialsInvalid) {
+      startImport(preview, normalizeInitials(initials));
+    }
+  }
+
+  return (
+    <Screen
+      title="Review import"
+      subtitle={fileName}
+      headerAction={
+        <Button
+          label="Change"
+          accessibilityLabel="Change file"
+          variant="outline"
+          size="pill"
+          onPress={onChangeFile}
+        />
+      }
+      footer={
+        <>
+          {missingInitialsCount > 0 && (
+            <TextField
+              label={`Initials for ${formatCount(missingInitialsCount, 'row')} without any`}
+              value={initials}
+              error={isSubmitted && isInitialsInvalid ? 'Enter initials, 1 to 4 letters' : null}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              onChangeText={setInitials}
+            />
+          )}
+          <Button
+            label={newCount > 0 ? `Import ${formatCount(newCount, 'reading')}` : 'Import readings'}
+            isDisabled={status !== 'ready' || newCount === 0}
+            onPress={confirmImport}
+          />
+        </>
+      }
+    >
+      <PreviewHero
+        poolName={pool.name}
+        rowCount={table.records.length}
+        preview={status === 'ready' ? preview : null}
+        progress={progress}
+      />
+      <FirstSyncNotice />
+      <ListGroup>{poolField}</ListGroup>
+      {preview ? (
+        <>
+          {preview.fileErrors.map(({ scope, message }) => (
+            <Notice key={message} tone={scope === 'file' ? 'danger' : 'warning'} message={message} />
+          ))}
+          <FormatQuestions table={table} preview={preview} answers={answers} onChange={changeAnswers} />
+          <SourcePoolQuestion preview={preview} poolName={pool.name} onChange={changeAnswers} />
+          <InvalidRows errors={preview.rowErrors} />
+          <ColumnList table={table} assignments={preview.assignments} onChange={changeColumn} />
+        </>
+      ) : (
+        <Skeleton cardCount={2} />
+      )}
+    </Screen>
+  );
+}
