@@ -1,5 +1,4 @@
 import os
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
@@ -9,25 +8,19 @@ from clearwell.database import Base, db
 from clearwell.rate_limits.limiter import DatabaseRateLimiter
 from clearwell.services import Services
 from clearwell.settings import Settings
-from dev.server.database import create_database, drop_database, migrate_database, replace_database_name
 from tests.support.accounts import add_member, create_client, create_user
 from tests.support.client import ApiClient
+from tests.support.environment import REQUIRED_SETTINGS, create_temporary_database
 from tests.support.fakes import FakeClock, FakeMailer
 from tests.support.records import build_change, build_pool, build_property, build_reading
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A new database for this run, on the PostgreSQL server at DATABASE_URL."""
     if "DATABASE_URL" not in os.environ:
         pytest.exit("Set DATABASE_URL to a PostgreSQL address whose role may create databases.")
-    url = replace_database_name(os.environ["DATABASE_URL"], f"clearwell_test_{uuid4().hex}")
-    create_database(url)
-    try:
-        migrate_database(url)
+    with create_temporary_database() as url:
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture
@@ -42,14 +35,7 @@ def mailer():
 
 @pytest.fixture
 def settings(database_url):
-    return Settings(
-        database_url=database_url,
-        secret_key="a secret key that only the tests use",
-        smtp_host="127.0.0.1",
-        mail_from="Clearwell <no-reply@example.com>",
-        terms_url="https://example.com/terms",
-        privacy_url="https://example.com/privacy",
-    )
+    return Settings(database_url=database_url, **REQUIRED_SETTINGS)
 
 
 @pytest.fixture

@@ -54,6 +54,13 @@ def _check_not_blank(text: str) -> str:
     return text
 
 
+def _normalize_email(email: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word, and would deliver to a different address.
+    if "=?" in email:
+        raise ValueError("expected an address without an encoded word")
+    return email.lower()
+
+
 Instant = Annotated[
     datetime,
     PlainValidator(_parse_instant),
@@ -66,4 +73,4 @@ StorableText = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 Name = Annotated[StorableText, Field(min_length=1, max_length=80), AfterValidator(_check_not_blank)]
 
 # Addresses are stored and compared in lower case.
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_email)]

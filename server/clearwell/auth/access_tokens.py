@@ -19,9 +19,10 @@ MAX_ACCESS_TOKEN_LENGTH = 1024
 
 
 def issue_access_token(session: UserSession) -> str:
-    return create_access_token(
+    access_token: str = create_access_token(
         str(session.user_id), expires_delta=ACCESS_TOKEN_LIFETIME, additional_claims={"sid": str(session.id)}
     )
+    return access_token
 
 
 def find_token_user(access_token: str) -> User | None:

@@ -10,7 +10,7 @@ SMTP_TIMEOUT_SECONDS = 15
 
 class Mailer(Protocol):
     def send_message(self, message: EmailMessage) -> None:
-        """Raises OSError, which includes the errors of smtplib, if `message` was not accepted."""
+        """Raises if `message` was not accepted."""
 
 
 class SmtpMailer:

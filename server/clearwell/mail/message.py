@@ -2,6 +2,7 @@ from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 
+from email_validator import validate_email
 from pydantic import BaseModel, ConfigDict
 
 from clearwell.context import get_current_time, get_settings
@@ -26,10 +27,10 @@ class Mail(BaseModel):
 
 def build_mime_message(mail: Mail) -> EmailMessage:
     sender = get_settings().mail_from
-    username, _, domain = mail.recipient.rpartition("@")
+    recipient = validate_email(mail.recipient, check_deliverability=False)
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = Address(username=username, domain=domain)
+    message["To"] = Address(username=recipient.local_part, domain=recipient.ascii_domain)
     message["Subject"] = _sanitize_header_text(mail.subject)
     message["Date"] = format_datetime(get_current_time())
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])

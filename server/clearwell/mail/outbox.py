@@ -4,7 +4,7 @@ import base64
 import logging
 from datetime import timedelta
 
-from cryptography.fernet import Fernet, InvalidToken
+from cryptography.fernet import Fernet
 from sqlalchemy import select
 
 from clearwell.context import get_current_time, get_services
@@ -55,7 +55,8 @@ def _attempt_delivery(queued_mail: QueuedMail) -> None:
     try:
         mail = Mail.model_validate_json(_create_cipher().decrypt(queued_mail.encrypted_message))
         get_services().mailer.send_message(build_mime_message(mail))
-    except (OSError, ValueError, InvalidToken) as error:
+    # Any error that escaped would leave this message first in the queue, and block the others.
+    except Exception as error:
         logger.warning("Mail %d was not delivered: %r", queued_mail.id, error)
         delay = min(FIRST_RETRY_DELAY * 2 ** min(queued_mail.attempt_count, 10), MAX_RETRY_DELAY)
         queued_mail.next_attempt_at = get_current_time() + delay

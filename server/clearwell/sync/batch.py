@@ -15,7 +15,9 @@ from clearwell.sync.versions import create_record, find_known_version, is_direct
 
 OWNER_ONLY_TYPES: set[RecordType] = {"property", "pool", "target"}
 # Keeps a reading, which carries its history, within the size that a device can store.
-MAX_HISTORY_LENGTH = 100
+MAX_HISTORY_LENGTH = 110
+# Leaves room to delete and restore the reading.
+MAX_HISTORY_LENGTH_FOR_EDIT = 100
 
 
 class Outcome(NamedTuple):
@@ -36,9 +38,10 @@ def list_parent_keys(record: SyncedRecord) -> list[RecordKey]:
     ]
 
 
-def _is_history_full(record: SyncedRecord) -> bool:
-    """False for a deleted reading, which can always be restored."""
-    return isinstance(record, Reading) and not record.deleted_at and len(record.history) >= MAX_HISTORY_LENGTH
+def _is_history_full(change: Change, current: SyncedRecord) -> bool:
+    is_edit = change.record.deleted_at is None and current.deleted_at is None
+    max_length = MAX_HISTORY_LENGTH_FOR_EDIT if is_edit else MAX_HISTORY_LENGTH
+    return isinstance(current, Reading) and len(current.history) >= max_length
 
 
 @dataclass(kw_only=True)
@@ -118,11 +121,9 @@ class Batch:
             is_concurrent_deletion = deleted_at not in (None, stored.record.deleted_at)
             if not is_restore and not is_concurrent_deletion:
                 return "record_deleted"
-        if deleted_at:
-            return None
-        if self._has_deleted_ancestor(change.record):
+        if deleted_at is None and self._has_deleted_ancestor(change.record):
             return "parent_deleted"
-        return "history_full" if stored and _is_history_full(stored.record) else None
+        return "history_full" if stored and _is_history_full(change, stored.record) else None
 
     def _has_deleted_ancestor(self, record: AnyRecordInput) -> bool:
         if isinstance(record, PropertyInput):

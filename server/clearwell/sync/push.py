@@ -1,9 +1,10 @@
 """Loads what a batch touches, applies it in memory, and writes the result."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, Text, Uuid, any_, func, insert, literal, select
+from sqlalchemy import ColumnElement, DateTime, Text, Uuid, any_, func, insert, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from clearwell.auth.models import User
@@ -107,7 +108,7 @@ def _load_outcomes(push: PushRequest) -> dict[UUID, Outcome]:
 
 
 def _save_outcomes(batch: Batch, outcomes: dict[UUID, Outcome]) -> None:
-    columns = {
+    columns: dict[str, ColumnElement[Any]] = {
         "property_id": literal(batch.property_id),
         "processed_at": literal(batch.now, DateTime(timezone=True)),
         "change_id": func.unnest(literal(list(outcomes), ARRAY(Uuid))),

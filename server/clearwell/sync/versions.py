@@ -22,8 +22,20 @@ from clearwell.sync.storage import StoredRecord
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
 # Fields that are not part of what a user saved in one version.
 METADATA_FIELDS = {
-    *("created_at", "updated_at", "owner_id", "seat_limit", "created_by", "updated_by", "updated_by_name"),
-    *("received_at", "history", "has_lost_conflict", "id", "pool_id", "lsi", "source"),
+    "id",
+    "pool_id",
+    "created_at",
+    "updated_at",
+    "owner_id",
+    "seat_limit",
+    "lsi",
+    "source",
+    "created_by",
+    "updated_by",
+    "updated_by_name",
+    "received_at",
+    "history",
+    "has_lost_conflict",
 }
 
 
@@ -45,16 +57,13 @@ def is_direct_successor(change: Change, stored: StoredRecord) -> bool:
 def find_known_version(change: Change, stored: StoredRecord) -> ChangeStatus | None:
     """Returns `applied` if `change` repeats the current version, and `stale` if one in the history."""
     record = change.record
+    content = _serialize_content(record)
     is_current_stamp = record.updated_at in (stored.record.updated_at, stored.submitted_updated_at)
-    if is_current_stamp and _serialize_content(record) == _serialize_content(stored.record):
+    if is_current_stamp and content == _serialize_content(stored.record):
         return "applied"
     history = stored.record.history if isinstance(stored.record, Reading) else []
-    for version in history:
-        if version.updated_at == record.updated_at and _serialize_content(version) == _serialize_content(
-            record
-        ):
-            return "stale"
-    return None
+    candidates = (version for version in history if version.updated_at == record.updated_at)
+    return "stale" if content in map(_serialize_content, candidates) else None
 
 
 def merge_change(
@@ -69,8 +78,8 @@ def merge_change(
     incoming = current.model_copy(
         update={**vars(change.record), "created_at": current.created_at, "updated_at": updated_at}
     )
-    if isinstance(incoming, Reading):
-        incoming = incoming.model_copy(update=_build_authorship(author))
+    if isinstance(current, Reading):
+        incoming = incoming.model_copy(update={**_build_authorship(author), "source": current.source})
     if is_conflict and _build_sort_key(incoming) <= _build_sort_key(current):
         winner = _append_to_history(current, incoming, is_conflict)
         return "stale", stored if winner is current else replace(stored, record=winner)

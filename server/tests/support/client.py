@@ -40,3 +40,11 @@ class ApiClient(FlaskClient):
         response = self.get("/sync/status")
         assert response.status_code == 200, response.text
         return response.json
+
+    def pull_records(self, property_id, list_name):
+        return self.pull(property_id)["records"][list_name]
+
+
+def list_outcomes(results):
+    """Returns the reason of each rejected change, and the status of any other."""
+    return [result["reason"] or result["status"] for result in results]

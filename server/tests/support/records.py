@@ -98,6 +98,22 @@ def build_incident(pool, **overrides):
     return _build_entry(pool, defaults, overrides)
 
 
+def build_record_of_each_type():
+    """Returns the records, keyed by type, for a new property."""
+    property_record = build_property()
+    pool = build_pool(property_record["id"])
+    reading = build_reading(pool)
+    return {
+        "property": property_record,
+        "pool": pool,
+        "target": build_target(pool),
+        "reading": reading,
+        "addition": build_addition(reading),
+        "closure": build_closure(pool),
+        "incident": build_incident(pool),
+    }
+
+
 def build_change(record_type, record, base_updated_at=None):
     return {"changeId": str(uuid4()), "type": record_type, "baseUpdatedAt": base_updated_at, "record": record}
 
