@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
 import { Row } from '../../components/Stack';
 import { FieldError } from '../../components/TextField';
+import { SPACING } from '../../components/theme/tokens';
 import type { RecordForm } from '../../hooks/useRecordForm';
-import { areInitialsValid } from '../../utils/readings/initials';
+import { areInitialsValid, normalizeInitials } from '../../utils/readings/initials';
 import type { ReadingFormValues } from '../../utils/readings/readingForm';
 import { splitBound, toggleBound } from '../../utils/readings/readingInput';
 import type { ReadingFormErrors } from '../../utils/readings/readingSchema';
@@ -13,6 +14,9 @@ import type { Bound, ParameterId } from '../../utils/records/types';
 import { InitialsField } from './InitialsField';
 import { KeyboardToolbar } from './KeyboardToolbar';
 import type { InputControls, InputId } from './useInputFocus';
+
+/** The window width, divided by the text scale, from which the toolbar's Save also shows the initials. */
+const MIN_SIGNED_SAVE_WIDTH = 360;
 
 interface ReadingFooterProps extends InputControls {
   form: RecordForm<ReadingFormValues>;
@@ -34,6 +38,9 @@ export function ReadingFooter(props: ReadingFooterProps): ReactElement {
   // The keyboard leaves room for one row, so initials that need no attention give way to the toolbar.
   const isSingleRow = hasToolbar && props.isKeyboardVisible && areInitialsValid(values.initials);
   const saveLabel = isEdit ? 'Save changes' : 'Save reading';
+  const { width, fontScale } = useWindowDimensions();
+  const toolbarSaveLabel =
+    width / fontScale >= MIN_SIGNED_SAVE_WIDTH ? `Save as ${normalizeInitials(values.initials)}` : 'Save';
   const saveProps = {
     isLoading: form.isSaving,
     isDisabled: !isEditable,
@@ -58,7 +65,9 @@ export function ReadingFooter(props: ReadingFooterProps): ReactElement {
           bound={activeParameterId ? splitBound(values[activeParameterId]).bound : null}
           onToggleBound={activeParameterId && ((bound) => toggleActiveBound(activeParameterId, bound))}
           saveButton={
-            isSingleRow && <Button {...saveProps} label="Save" accessibilityLabel={saveLabel} size="small" />
+            isSingleRow && (
+              <Button {...saveProps} label={toolbarSaveLabel} accessibilityLabel={saveLabel} size="small" />
+            )
           }
         />
       )}
@@ -82,4 +91,4 @@ export function ReadingFooter(props: ReadingFooterProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ save: { flex: 1 } });
+const styles = StyleSheet.create({ save: { flex: 1, paddingHorizontal: SPACING.xs } });
