@@ -10,7 +10,7 @@ import { Screen } from './Screen';
 export function UnavailableScreen({
   recordName,
 }: {
-  recordName: 'property' | 'pool' | 'reading';
+  recordName: 'property' | 'pool' | 'reading' | 'addition';
 }): ReactElement {
   const navigation = useNavigation();
   return (

@@ -4,7 +4,7 @@ import { convertToCelsius, getTotalDissolvedSolids, hasMeasuredTds, type Water }
 export type LsiBand = 'corrosive' | 'balanced' | 'scaleForming';
 
 const REQUIRED_INPUTS = ['ph', 'tempF', 'ta', 'ch'] as const;
-const BALANCED_LSI_LIMIT = 0.3;
+export const BALANCED_LSI_LIMIT = 0.3;
 const LSI_DECIMALS = 2;
 
 export const LSI_BAND_LABELS: Record<LsiBand, string> = {

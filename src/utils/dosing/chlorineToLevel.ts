@@ -2,6 +2,7 @@ import { calculateAmountPerPpm } from '../chemistry/dose';
 import { roundAmountUp } from '../chemistry/formatAmount';
 import { PRODUCTS } from '../chemistry/products';
 import { DAY_MS } from '../time/localTime';
+import { formatNumber } from '../units/numbers';
 import { getChosenProduct, getStrength } from './purposes';
 import type { DosingContext, Measurements, ProductAmount } from './types';
 import { findRunningWait, type Wait } from './waits';
@@ -17,8 +18,8 @@ export interface ChlorineToLevel {
   isStartAssumed: boolean;
   /** Null if the level is already reached. */
   dose: ProductAmount | null;
-  /** True if the user must confirm the dose, which is not split. */
-  exceedsCeiling: boolean;
+  /** The dose divided by the ceiling per addition. Above 1, the user must confirm it: it is not split. */
+  ceilingMultiple: number;
   wait: Wait | null;
 }
 
@@ -41,7 +42,7 @@ export function calculateChlorineToLevel(context: DosingContext, levelPpm: numbe
   const estimate = { currentPpm, isStartAssumed: start.bound === 'below' };
   const requiredPpm = levelPpm - currentPpm;
   if (requiredPpm < LEVEL_TOLERANCE_PPM) {
-    return { ...estimate, dose: null, exceedsCeiling: false, wait: null };
+    return { ...estimate, dose: null, ceilingMultiple: 0, wait: null };
   }
   const productId = getChosenProduct(context.productChoices, 'breakpoint');
   const strengthPercent = getStrength(context.strengths, productId);
@@ -58,7 +59,18 @@ export function calculateChlorineToLevel(context: DosingContext, levelPpm: numbe
       strengthPercent,
       amount: roundAmountUp(requiredPpm * amountPerPpm, unit, context.units),
     },
-    exceedsCeiling: requiredPpm > ceilingPpm,
+    ceilingMultiple: requiredPpm / ceilingPpm,
     wait: findRunningWait(context, productId),
   };
+}
+
+export function describeChlorineToLevel({ currentPpm, isStartAssumed, dose }: ChlorineToLevel): string {
+  const current = `${formatNumber(currentPpm, { minDecimals: 1, maxDecimals: 1 })} ppm`;
+  if (!dose) {
+    return `It should be about ${current}. Retest to confirm that before anyone swims.`;
+  }
+  const start = isStartAssumed
+    ? `Without an exact test from the last day, this assumes ${current}.`
+    : `This starts from ${current}.`;
+  return `${start} Add it with the pump running and swimmers out, then retest.`;
 }

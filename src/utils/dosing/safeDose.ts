@@ -11,6 +11,7 @@ import { roundAmount } from '../chemistry/formatAmount';
 import { PRODUCTS } from '../chemistry/products';
 import type { ProductId } from '../records/types';
 import type { TargetRanges } from '../targets/targetStatus';
+import { DAY_MS } from '../time/localTime';
 import { getStrength } from './purposes';
 import type { BoundedWater, Dose, DoseLimit, DoseRefusal, DosingContext } from './types';
 import { getPhModelWater } from './waterEstimate';
@@ -37,11 +38,11 @@ export function requiresPhModel(productId: ProductId): boolean {
   return family === 'acid' || family === 'carbonate';
 }
 
-function isPhTestUnreliable({ measurements: { fc } }: DosingContext): boolean {
-  return (
-    fc !== undefined &&
-    (fc.bound === 'above' ? fc.value >= MAX_FC_FOR_PH_TEST : fc.value > MAX_FC_FOR_PH_TEST)
-  );
+function isPhTestUnreliable({ measurements: { fc, ph } }: DosingContext): boolean {
+  if (!fc || !ph || Math.abs(Date.parse(fc.takenAt) - Date.parse(ph.takenAt)) > DAY_MS) {
+    return false;
+  }
+  return fc.bound === 'above' ? fc.value >= MAX_FC_FOR_PH_TEST : fc.value > MAX_FC_FOR_PH_TEST;
 }
 
 /** Returns the largest main change that keeps pH in the safe range, or at least no further from it. */
@@ -81,7 +82,7 @@ function findCautionLimit({ water: { ph } }: BoundedWater, productId: ProductId)
   return isUntested && requiresPhModel(productId) ? 'untestedPh' : null;
 }
 
-interface DoseRequest {
+export interface DoseRequest {
   productId: ProductId;
   /** The absolute main change that the target needs. Must be above 0. */
   requiredPpm: number;

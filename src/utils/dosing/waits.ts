@@ -1,7 +1,7 @@
 import { type ProductFamily, PRODUCTS } from '../chemistry/products';
 import type { Addition, ParameterId, PoolKind, ProductId } from '../records/types';
-import { HOUR_MS, MINUTE_MS } from '../time/localTime';
-import type { DosingContext } from './types';
+import { DAY_MS, getLocalMonth, HOUR_MS, MINUTE_MS } from '../time/localTime';
+import type { DosingContext, Measurements } from './types';
 import { isAddedAfter } from './waterEstimate';
 
 const SEPARATION_MS: Record<PoolKind, number> = { pool: HOUR_MS, spa: 30 * MINUTE_MS };
@@ -10,8 +10,7 @@ const CALCIUM_CARBONATE_SEPARATION_MS = 12 * HOUR_MS;
 const CARBONATE_FAMILIES: ProductFamily[] = ['bicarbonate', 'carbonate'];
 
 /** No wait is longer than this. */
-export const MAX_WAIT_MS =
-  Math.max(...Object.values(PRODUCTS).map(({ retestHours }) => retestHours)) * HOUR_MS;
+const MAX_WAIT_MS = Math.max(...Object.values(PRODUCTS).map(({ retestHours }) => retestHours)) * HOUR_MS;
 
 /** Returns the time that must pass between an addition of `earlierId` and one of `laterId`. */
 export function getWaitMs(earlierId: ProductId, laterId: ProductId, kind: PoolKind): number {
@@ -81,4 +80,16 @@ export function findPendingRetest(
       endsAtMs: Date.parse(addition.addedAt) + PRODUCTS[addition.productId].retestHours * HOUR_MS,
     }));
   return findLatestWait(waits.filter(({ endsAtMs }) => endsAtMs > measuredAtMs));
+}
+
+/** Returns the months that hold every addition that a dose from `measurements` must count, in any time zone. */
+export function getAdditionMonths(
+  measurements: Measurements,
+  nowMs: number,
+): { fromMonth: string; toMonth: string } {
+  const oldestMs = Math.min(nowMs, ...Object.values(measurements).map(({ takenAt }) => Date.parse(takenAt)));
+  return {
+    fromMonth: getLocalMonth({ at: oldestMs - MAX_WAIT_MS - DAY_MS, utcOffsetMinutes: 0 }),
+    toMonth: getLocalMonth({ at: nowMs + DAY_MS, utcOffsetMinutes: 0 }),
+  };
 }

@@ -1,9 +1,10 @@
 import { calculateAmountPerPpm, calculateChanges } from '../chemistry/dose';
 import { affectsPh, applyChanges, predictPh } from '../chemistry/equilibrium';
 import type { Water } from '../chemistry/water';
-import { PARAMETER_IDS } from '../records/parameters';
+import { PARAMETER_IDS, PARAMETERS } from '../records/parameters';
 import type { Addition, Bounds, LatestValue, ParameterId, Reading } from '../records/types';
 import { DAY_MS } from '../time/localTime';
+import { roundTo } from '../units/numbers';
 import type { BoundedWater, DosingContext, Measurements } from './types';
 
 /** An older value counts as not measured. This also bounds the months of additions that a dose needs. */
@@ -12,6 +13,10 @@ export const MAX_MEASUREMENT_AGE_DAYS = 90;
 export interface WaterEstimate extends BoundedWater {
   /** The additions that changed each value since it was measured. */
   countedAdditions: Partial<Record<ParameterId, Addition[]>>;
+}
+
+export function isTooOldToUse({ takenAt }: { takenAt: string }, nowMs: number): boolean {
+  return nowMs - Date.parse(takenAt) > MAX_MEASUREMENT_AGE_DAYS * DAY_MS;
 }
 
 /** Returns the values of `reading`, completed by the pool's `latestValues`, without those that are too old. */
@@ -23,7 +28,7 @@ export function collectMeasurements(
   const measurements: Measurements = {};
   for (const parameterId of PARAMETER_IDS) {
     const measurement = (reading && getMeasurement(reading, parameterId)) ?? latestValues[parameterId];
-    if (measurement && nowMs - Date.parse(measurement.takenAt) <= MAX_MEASUREMENT_AGE_DAYS * DAY_MS) {
+    if (measurement && !isTooOldToUse(measurement, nowMs)) {
       measurements[parameterId] = measurement;
     }
   }
@@ -112,4 +117,11 @@ export function estimateWater({
     }
   }
   return { water, bounds, countedAdditions };
+}
+
+/** Rounds a predicted value to the digits that a test shows. A value that is still as measured stays exact. */
+export function roundPrediction(measurements: Measurements, parameterId: ParameterId, value: number): number {
+  return value === measurements[parameterId]?.value
+    ? value
+    : roundTo(value, PARAMETERS[parameterId].precision);
 }

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+interface DoseRowProps {
+  amount: string;
+  /** "in 20,000 gal": a mistyped volume is then visible beside every dose. */
+  volume: string;
+  isMinimum?: boolean;
+  /** A name, or the control that selects the product. */
+  product: ReactNode;
+  action?: ReactNode;
+}
+
+/** The amount and product of a dose, with the action beside them, or below them where that does not fit. */
+export function DoseRow({ amount, volume, isMinimum, product, action }: DoseRowProps): ReactElement {
+  return (
+    <Row gap="sm" justify="space-between" wrap>
+      <Column gap="none" align="flex-start" style={styles.dose}>
+        <Text variant="caption" color="textMuted">
+          {isMinimum ? `${volume}, at least` : volume}
+        </Text>
+        <Text variant="screenTitle">{amount}</Text>
+        {typeof product === 'string' ? (
+          <Text variant="bodyStrong">{product}</Text>
+        ) : (
+          <Column style={styles.select}>{product}</Column>
+        )}
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dose: { flexShrink: 1 },
+  // The control is as high as a touch target, but takes the room of one line of text.
+  select: { marginVertical: -11, maxWidth: '100%' },
+});

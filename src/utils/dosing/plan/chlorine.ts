@@ -1,0 +1,124 @@
+import type { ProductId } from '../../records/types';
+import { addsStabilizer, getChosenProduct, isSuitableProduct } from '../purposes';
+import type { DoseRequest } from '../safeDose';
+import { PRODUCTS } from '../../chemistry/products';
+import { isAddedAfter } from '../waterEstimate';
+import {
+  appendAdvice,
+  appendDose,
+  findAppendedDose,
+  getGapToIdeal,
+  getStatus,
+  getValueStatus,
+  hasStep,
+  isRemoved,
+} from './draft';
+import type { PlanDraft, SubstitutionReason } from './types';
+
+const BREAKPOINT_FACTOR = 10;
+export const MAX_BREAKPOINT_PPM = 20;
+/** Covers the rounding of a logged breakpoint dose. */
+const BREAKPOINT_TOLERANCE_PPM = 0.15;
+
+function findSubstitutionReason(
+  draft: PlanDraft,
+  next: PlanDraft,
+  productId: ProductId,
+): SubstitutionReason | null {
+  if (!isSuitableProduct(draft.context.pool, productId)) {
+    return 'noStabilizer';
+  }
+  if (addsStabilizer(productId) && (getValueStatus(next, 'cya') === 'high' || draft.bounds.cya === 'above')) {
+    return 'cyaAboveMax';
+  }
+  if (productId === 'calHypo' && getValueStatus(next, 'ch') === 'high') {
+    return 'chAboveMax';
+  }
+  const step = findAppendedDose(draft, next);
+  return addsStabilizer(productId) && (!step || step.dose.limit === 'safePh') ? 'phOutOfRange' : null;
+}
+
+/** Appends the chosen chlorine product, or liquid chlorine if the side effects of the chosen one do harm. */
+function appendChlorine(
+  draft: PlanDraft,
+  purpose: 'raiseFc' | 'breakpoint',
+  request: Omit<DoseRequest, 'productId'>,
+): PlanDraft {
+  const productId = getChosenProduct(draft.context.productChoices, purpose);
+  const details = purpose === 'breakpoint' ? { requiresRetest: true } : {};
+  const next = appendDose(draft, purpose, { ...request, productId }, details);
+  const reason = findSubstitutionReason(draft, next, productId);
+  return reason
+    ? appendDose(
+        draft,
+        purpose,
+        { ...request, productId: 'liquidChlorine' },
+        { ...details, substitution: { productId, reason } },
+      )
+    : next;
+}
+
+function planBreakpoint(draft: PlanDraft): PlanDraft {
+  const { water, bounds, context } = draft;
+  if (getStatus(draft, 'cc') !== 'high' || water.cc == null || isRemoved(draft, 'breakpoint')) {
+    return draft;
+  }
+  const targetPpm = Math.max(BREAKPOINT_FACTOR * water.cc, context.ranges.fc?.min ?? 0);
+  if (targetPpm > MAX_BREAKPOINT_PPM) {
+    return appendAdvice(draft, { parameterId: 'cc', reason: 'breakpointTooHigh' });
+  }
+  if (water.fc == null || bounds.cc || bounds.fc === 'above') {
+    return appendAdvice(draft, { parameterId: 'cc', reason: 'inexactValue' });
+  }
+  if (targetPpm - water.fc < BREAKPOINT_TOLERANCE_PPM) {
+    return appendAdvice(draft, { parameterId: 'cc', reason: 'holdBreakpoint' });
+  }
+  if (['low', 'high'].includes(getStatus(draft, 'ph'))) {
+    return appendAdvice(draft, { parameterId: 'cc', reason: 'breakpointNeedsPh' });
+  }
+  return appendChlorine(draft, 'breakpoint', {
+    requiredPpm: targetPpm - water.fc,
+    maxPpm: MAX_BREAKPOINT_PPM,
+  });
+}
+
+/** True if chlorine is high on purpose: for an incident, or after an addition that no test has checked. */
+function isRaisedDeliberately({ context, steps }: PlanDraft): boolean {
+  const { hasActiveIncident, additions, measurements } = context;
+  const { fc } = measurements;
+  const productIds = [
+    ...additions.filter((addition) => fc && isAddedAfter(addition, fc)).map(({ productId }) => productId),
+    ...steps.flatMap((step) => (step.kind === 'dose' ? [step.dose.productId] : [])),
+  ];
+  return hasActiveIncident || productIds.some((productId) => PRODUCTS[productId].family === 'chlorine');
+}
+
+function planHighChlorine(draft: PlanDraft): PlanDraft {
+  const { edits, productChoices } = draft.context;
+  if (isRaisedDeliberately(draft)) {
+    return appendAdvice(draft, { parameterId: 'fc', reason: 'chlorineWasRaised' });
+  }
+  if (!edits.requestedPurposes.includes('lowerFc')) {
+    return appendAdvice(draft, { parameterId: 'fc', reason: 'chlorineWillFall' });
+  }
+  const request = {
+    productId: getChosenProduct(productChoices, 'lowerFc'),
+    requiredPpm: -getGapToIdeal(draft, 'fc'),
+  };
+  return appendDose(draft, 'lowerFc', request, { requiresRetest: true });
+}
+
+export function planChlorine(draft: PlanDraft): PlanDraft {
+  if (draft.context.pool.sanitizer !== 'chlorine') {
+    return draft;
+  }
+  const next = planBreakpoint(draft);
+  const status = getStatus(next, 'fc');
+  if (hasStep(next, 'breakpoint')) {
+    return next;
+  }
+  if (status === 'low') {
+    return appendChlorine(next, 'raiseFc', { requiredPpm: getGapToIdeal(next, 'fc') });
+  }
+  return status === 'high' ? planHighChlorine(next) : next;
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { DateTimeField } from '../../components/DateTimeField';
+import { AdditionInitialsField } from '../../components/dosing/AdditionInitialsField';
+import { AmountField } from '../../components/dosing/AmountField';
+import { ProductSelect } from '../../components/dosing/ProductSelect';
+import { StrengthField } from '../../components/dosing/StrengthField';
+import { ListGroup } from '../../components/ListGroup';
+import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { Screen } from '../../components/Screen';
+import { FieldError } from '../../components/TextField';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { PRODUCT_IDS, PRODUCTS } from '../../utils/chemistry/products';
+import { describeEffect } from '../../utils/dosing/additionForm';
+import { formatVolume } from '../../utils/units/volume';
+import { DeleteAdditionButton } from './DeleteAdditionButton';
+import { type AdditionFormSubject, useAdditionForm } from './useAdditionForm';
+
+export function AdditionForm({ title, ...subject }: AdditionFormSubject & { title: string }): ReactElement {
+  const { poolContext, addition } = subject;
+  const { pool, units, role } = poolContext;
+  const nowMs = useTimeContext().now.at;
+  const form = useAdditionForm(subject);
+  const { values, setValues, errors, dose, isSubmitted } = form;
+  const { productId } = values;
+  return (
+    <Screen
+      kind="form"
+      title={title}
+      subtitle={`${pool.name} · ${formatVolume(pool.volumeGallons, units)}`}
+      footer={
+        <>
+          {form.hasSaveFailed && <SaveFailedNotice />}
+          <Button
+            label={addition ? 'Save changes' : 'Log as added'}
+            isLoading={form.isSaving}
+            onPress={() => void form.submit()}
+          />
+        </>
+      }
+    >
+      <ListGroup>
+        <ProductSelect
+          productIds={PRODUCT_IDS}
+          value={productId}
+          strengths={dose?.strengthPercent ? { [productId]: dose.strengthPercent } : {}}
+          onChange={form.selectProduct}
+        />
+        <DateTimeField
+          label="Added"
+          mode="datetime"
+          valueMs={values.addedAtMs ?? nowMs}
+          maximumMs={nowMs}
+          onChange={(addedAtMs) => setValues({ addedAtMs })}
+        />
+      </ListGroup>
+      {errors.addedAt !== null && <FieldError message={errors.addedAt} />}
+      <AmountField
+        productId={productId}
+        units={units}
+        value={values.amount}
+        hint={describeEffect(dose, pool.volumeGallons, units)}
+        error={isSubmitted ? errors.amount : null}
+        onChange={(amount) => setValues({ amount })}
+      />
+      {PRODUCTS[productId].strengthRange && (
+        <StrengthField
+          value={values.strength}
+          error={isSubmitted ? errors.strength : null}
+          onChange={(strength) => setValues({ strength })}
+        />
+      )}
+      <AdditionInitialsField
+        value={values.initials}
+        isValidated={isSubmitted}
+        onChange={(initials) => setValues({ initials })}
+      />
+      {addition && role === 'owner' && <DeleteAdditionButton addition={addition} units={units} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ReadingClosureNotice } from '../../components/compliance/ReadingClosureNotice';
+import { ChlorineToLevelCard } from '../../components/dosing/ChlorineToLevelCard';
+import { Screen } from '../../components/Screen';
+import type { PoolContext } from '../../hooks/usePoolContext';
+import { findMinimumChlorineLevel } from '../../utils/dosing/minimumChlorine';
+import type { Reading } from '../../utils/records/types';
+import { formatVolume } from '../../utils/units/volume';
+import { OutdatedReadingNotice } from './OutdatedReadingNotice';
+
+export interface CorrectionsSubject {
+  poolContext: PoolContext;
+  reading: Reading;
+}
+
+/** The header and the safety notices, which every user sees, with or without Pro. */
+export function CorrectionsFrame({
+  poolContext,
+  reading,
+  footer,
+  children,
+}: CorrectionsSubject & { footer?: ReactNode; children: ReactNode }): ReactElement {
+  const { pool, units } = poolContext;
+  const minimumPpm = findMinimumChlorineLevel(reading, poolContext);
+  return (
+    <Screen
+      title="Corrections"
+      subtitle={`${pool.name} · ${formatVolume(pool.volumeGallons, units)}`}
+      footer={footer}
+    >
+      <ReadingClosureNotice reading={reading} />
+      <OutdatedReadingNotice poolContext={poolContext} reading={reading} />
+      {minimumPpm !== null && <ChlorineToLevelCard poolId={pool.id} levelPpm={minimumPpm} />}
+      {children}
+    </Screen>
+  );
+}

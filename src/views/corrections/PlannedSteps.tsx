@@ -1,0 +1,78 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import type { LogRequest } from '../../components/dosing/LogAdditionSheet';
+import { useSheetState } from '../../hooks/useSheetState';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { describeRetest, describeWaitBefore } from '../../utils/dosing/plan/describeWaits';
+import type { PlanStep } from '../../utils/dosing/plan/types';
+import { PlannedStepCard } from './PlannedStepCard';
+import { StepMenu } from './StepMenu';
+import type { EditablePlan } from './usePlan';
+import { WaitRow } from './WaitRow';
+
+const MINIMUM_DOSE_NOTE =
+  'This includes the chlorine dose at the top. If you add that one first, log it, and this step is recalculated.';
+
+interface PlannedStepsProps {
+  editablePlan: EditablePlan;
+  poolId: string;
+  firstStepNumber: number;
+  /** True if the screen also offers the dose that reaches the chlorine minimum. */
+  hasMinimumDose: boolean;
+  /** Null for a user who cannot log. */
+  onLog: ((request: LogRequest) => void) | null;
+}
+
+export function PlannedSteps({
+  editablePlan,
+  poolId,
+  firstStepNumber,
+  hasMinimumDose,
+  onLog,
+}: PlannedStepsProps): ReactElement {
+  const timeContext = useTimeContext();
+  const menu = useSheetState<PlanStep>();
+  const { steps } = editablePlan.plan;
+  const lastStep = steps[steps.length - 1];
+
+  function renderLogButton(step: PlanStep, index: number): ReactNode {
+    if (!onLog || step.kind !== 'dose') {
+      return null;
+    }
+    const onLogged = (): void => editablePlan.edit({ type: 'stepLogged', stepId: step.id });
+    return (
+      <Button
+        label="Log as added"
+        accessibilityLabel={`Log as added: step ${firstStepNumber + index}`}
+        size="small"
+        variant={index === 0 && !step.runningWait ? 'primary' : 'tonal'}
+        onPress={() => onLog({ dose: step.dose, wait: step.runningWait, onLogged })}
+      />
+    );
+  }
+
+  return (
+    <>
+      {steps.map((step, index) => {
+        const stepNumber = firstStepNumber + index;
+        const waitText = describeWaitBefore(step, steps[index - 1], stepNumber, timeContext);
+        const isChlorine = step.id === 'raiseFc' || step.id === 'breakpoint';
+        return (
+          <Fragment key={step.id}>
+            {waitText !== null && <WaitRow text={waitText} isRunning={index === 0} />}
+            <PlannedStepCard
+              step={step}
+              stepNumber={stepNumber}
+              editablePlan={editablePlan}
+              extraNote={hasMinimumDose && isChlorine ? MINIMUM_DOSE_NOTE : null}
+              logButton={renderLogButton(step, index)}
+              onOpenMenu={() => menu.open(step)}
+            />
+          </Fragment>
+        );
+      })}
+      {lastStep?.requiresRetest && <WaitRow text={describeRetest(lastStep)} />}
+      <StepMenu menu={menu} editablePlan={editablePlan} poolId={poolId} />
+    </>
+  );
+}
