@@ -71,7 +71,9 @@ export function ChartSeries({ layout, metric, additionTimes, width }: ChartSerie
       <VictoryScatter
         {...frame}
         data={excursions.map(createDatum)}
-        size={isDense ? 4 : 5.75}
+        size={({ datum }: { datum?: { symbol: string } }) =>
+          isDense && datum?.symbol === 'circle' ? 4 : 5.75
+        }
         style={getMarkerStyle(colors.gaugeCorrosive)}
       />
       <VictoryScatter

@@ -25,7 +25,7 @@ export function ExportPdfButton({ propertyId, month, style }: ExportPdfButtonPro
   const readClock = useCorrectedClock();
   const hasPro = useHasPro(propertyId);
   // Until the first sync ends, the PDF would report tested days as missed.
-  const isFirstSync = useIsFirstSync();
+  const isFirstSync = useIsFirstSync(propertyId);
   const exportAction = useAsyncAction(() =>
     dispatch(exportLogbookPdf({ propertyId, month, now: readClock() })).catch(() =>
       showToast('Couldn’t export the PDF. Check your phone’s free space and try again.', 'error'),

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useIsFirstSync } from '../../hooks/useIsFirstSync';
 import { Notice } from '../Notice';
 
-export function FirstSyncNotice(): ReactElement | null {
-  return useIsFirstSync() ? (
+export function FirstSyncNotice({ propertyId }: { propertyId?: string }): ReactElement | null {
+  return useIsFirstSync(propertyId) ? (
     <Notice
       icon={CloudDownload}
       title="Downloading your logbook"

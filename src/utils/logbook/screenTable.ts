@@ -16,7 +16,7 @@ export interface ScreenRow {
 
 /** The columns that a phone shows first. */
 const LEADING_COLUMN_IDS: ColumnId[] = ['fc', 'bromine', 'ph', 'ta', 'tempF'];
-const CELL_PADDING = 8;
+const CELL_PADDING = 13;
 
 function getColumnRank({ id }: LogbookColumn): number {
   const index = LEADING_COLUMN_IDS.indexOf(id);
@@ -59,7 +59,7 @@ export function listScreenRows({ days }: PoolMonth): ScreenRow[] {
     .reverse();
 }
 
-/** Returns "Calcium ↓ 150" for each flagged value of `row` that is not in `visibleColumns`. */
+/** Returns "Calcium: ↓ 150" for each flagged value of `row` that is not in `visibleColumns`. */
 export function listHiddenExcursions(
   row: LogbookRow,
   columns: LogbookColumn[],
@@ -67,7 +67,7 @@ export function listHiddenExcursions(
 ): string[] {
   return row.cells.flatMap(({ text, flag }, index) =>
     flag && !visibleColumns.some(({ cellIndex }) => cellIndex === index)
-      ? [`${columns[index]?.label} ${text}`]
+      ? [`${columns[index]?.label}: ${text.replace(' ', '\u00a0')}`]
       : [],
   );
 }

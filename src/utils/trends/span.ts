@@ -37,7 +37,7 @@ export function listTimeTicks(domain: Interval, maxDateCount: number): TimeTick[
   if (dayCount === 1) {
     return [0.25, 0.5, 0.75].map((fraction) => createTick(domain.min + fraction * DAY_MS, 'h A'));
   }
-  const hasWeekdays = dayCount <= MAX_WEEKDAY_TICK_COUNT && maxDateCount >= 4;
+  const hasWeekdays = dayCount <= MAX_WEEKDAY_TICK_COUNT && maxDateCount >= 3;
   const stepDays = hasWeekdays ? 1 : Math.ceil(dayCount / maxDateCount);
   const dateFormat = dayCount < MIN_DAYS_FOR_MONTH_LABELS ? 'MMM D' : 'MMM ’YY';
   const ticks: TimeTick[] = [];

@@ -7,7 +7,8 @@ export interface ValueAxis extends Interval {
 
 /** A value further than this many times the typical range from it is an outlier, drawn at the axis' edge. */
 const OUTLIER_DISTANCE = 3;
-const MAX_INTERVAL_COUNT = 4;
+const MARGIN_FRACTION = 0.3;
+const MAX_TICK_COUNT = 4;
 const STEP_FACTORS = [1, 2, 4, 5, 10];
 /** Removes floating-point noise from ticks such as 7.2 + 0.2. */
 const TICK_DECIMALS = 8;
@@ -23,12 +24,18 @@ function getTypicalRange(sortedValues: Float64Array, band: Interval | null): Int
   return { min: min - padding, max: max + padding };
 }
 
-function roundOutward({ min, max }: Interval, step: number): ValueAxis {
-  const firstIndex = Math.floor(roundTo(min / step, TICK_DECIMALS));
-  const lastIndex = Math.ceil(roundTo(max / step, TICK_DECIMALS));
-  const getTick = (index: number) => roundTo(index * step, TICK_DECIMALS);
-  const ticks = Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => getTick(firstIndex + index));
-  return { min: getTick(firstIndex), max: getTick(lastIndex), ticks };
+function listTicks({ min, max }: Interval, step: number): number[] {
+  const firstIndex = Math.ceil(roundTo(min / step, TICK_DECIMALS));
+  const lastIndex = Math.floor(roundTo(max / step, TICK_DECIMALS));
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) =>
+    roundTo((firstIndex + index) * step, TICK_DECIMALS),
+  );
+}
+
+function listRoundTicks(range: Interval): number[] {
+  const magnitude = 10 ** Math.floor(Math.log10((range.max - range.min) / MAX_TICK_COUNT));
+  const candidates = STEP_FACTORS.map((factor) => listTicks(range, factor * magnitude));
+  return candidates.find((ticks) => ticks.length <= MAX_TICK_COUNT) ?? listTicks(range, 20 * magnitude);
 }
 
 /** Returns an axis with round ticks that holds the target band and every value but the outliers. */
@@ -36,22 +43,17 @@ export function calculateValueAxis(values: number[], metric: Pick<Metric, 'band'
   const sortedValues = Float64Array.from(values).sort();
   const typical = getTypicalRange(sortedValues, metric.band);
   const typicalWidth = typical.max - typical.min;
-  const isInlier = (value: number) =>
-    value >= typical.min - OUTLIER_DISTANCE * typicalWidth &&
-    value <= typical.max + OUTLIER_DISTANCE * typicalWidth;
-  const inliers = sortedValues.filter(isInlier);
+  const maxDistance = OUTLIER_DISTANCE * typicalWidth;
+  const inliers = sortedValues.filter(
+    (value) => value >= typical.min - maxDistance && value <= typical.max + maxDistance,
+  );
   // The margin keeps the band off the edges, and leaves room to draw an outlier outside it.
-  const margin = typicalWidth * 0.1;
+  const margin = MARGIN_FRACTION * typicalWidth;
   const range = {
     min: Math.max(Math.min(inliers[0] ?? Infinity, typical.min - margin), metric.axisFloor),
     max: Math.max(inliers[inliers.length - 1] ?? -Infinity, typical.max + margin),
   };
-  const magnitude = 10 ** Math.floor(Math.log10((range.max - range.min) / MAX_INTERVAL_COUNT));
-  const candidates = STEP_FACTORS.map((factor) => roundOutward(range, factor * magnitude));
-  return (
-    candidates.find(({ ticks }) => ticks.length <= MAX_INTERVAL_COUNT + 1) ??
-    roundOutward(range, 20 * magnitude)
-  );
+  return { ...range, ticks: listRoundTicks(range) };
 }
 
 export function clampToAxis(value: number, axis: Interval): number {

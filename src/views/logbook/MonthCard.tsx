@@ -55,7 +55,13 @@ export function MonthCard({
             value={month}
             onChange={onMonthChange}
           />
-          <Text variant="caption" color="textMuted" align="center" style={styles.summary}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.summary}
+          >
             {poolMonth ? describeTestedDays(poolMonth, month === currentMonth) : ' '}
           </Text>
         </Column>

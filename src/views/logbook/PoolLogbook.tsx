@@ -64,7 +64,7 @@ export function PoolLogbook({
           <Chip key={id} label={name} isSelected={id === pool.id} onPress={() => onPoolChange(id)} />
         ))}
       </ChipRow>
-      <FirstSyncNotice />
+      <FirstSyncNotice propertyId={pool.propertyId} />
       {status === 'loading' && <Skeleton />}
       {status === 'error' && <ReadErrorState onRetry={retry} />}
       {poolMonth?.readingCount === 0 && (

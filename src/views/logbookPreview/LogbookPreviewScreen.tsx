@@ -25,7 +25,7 @@ export function LogbookPreviewScreen({ route }: RootScreenProps<'LogbookPreview'
   }
   const footer = (
     <>
-      <FirstSyncNotice />
+      <FirstSyncNotice propertyId={propertyId} />
       <Text variant="caption" color="textMuted" align="center">
         Pinch to zoom
       </Text>

@@ -16,7 +16,7 @@ const LOADING_STATE: LogbookHtmlState = { html: null, hasFailed: false };
 export function useLogbookHtml(propertyId: string, month: string): LogbookHtmlState & { retry: () => void } {
   const dispatch = useAppDispatch();
   const readClock = useCorrectedClock();
-  const isFirstSync = useIsFirstSync();
+  const isFirstSync = useIsFirstSync(propertyId);
   const [now, setNow] = useState(readClock);
   const [state, setState] = useState(LOADING_STATE);
 

@@ -46,7 +46,7 @@ export function TrendsScreen({ route }: TabScreenProps<'Trends'>): ReactElement 
     >
       <SpanControl selection={spanSelection} />
       <MetricChips metricIds={metricIds} selectedIds={selectedMetricIds} onChange={setChosenMetricIds} />
-      <FirstSyncNotice />
+      <FirstSyncNotice propertyId={context.property.id} />
       <TrendCharts context={context} metricIds={selectedMetricIds} span={spanSelection.span} />
     </Screen>
   );
