@@ -49,6 +49,7 @@ function buildBundle(platform: PlatformName): string {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/assets-${platform}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
   return bundlePath;

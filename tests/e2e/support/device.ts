@@ -26,6 +26,13 @@ export class Device {
     });
   }
 
+  /** Signs in, and waits until the account's records are on the device. */
+  async signInAndSync(account: { email: string }) {
+    const { page } = this;
+    await Promise.all([page.waitForResponse('**/sync/status', { timeout: 60_000 }), this.signIn(account)]);
+    await expect(page.getByText('Downloading your logbooks')).toBeHidden({ timeout: 60_000 });
+  }
+
   async setSetting<Name extends SettingName>(name: Name, value: DeviceSettings[Name]) {
     await this.page.evaluate(
       ([key, json]) => {

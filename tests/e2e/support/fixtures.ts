@@ -25,7 +25,7 @@ const PHONE_OPTIONS: BrowserContextOptions = {
 };
 
 interface Fixtures {
-  /** Opens the app on a new phone, and signs in as `account` if it is given. */
+  /** Opens the app on a new phone, and signs in and syncs as `account` if it is given. */
   openDevice(account?: { email: string }, options?: BrowserContextOptions): Promise<Device>;
 }
 
@@ -44,7 +44,7 @@ export const test = base.extend<Fixtures>({
       await setScreen(device.page, REGULAR_SCREEN);
       await device.page.goto(process.env.E2E_PREVIEW_URL!);
       if (account) {
-        await device.signIn(account);
+        await device.signInAndSync(account);
       }
       return device;
     });

@@ -34,7 +34,10 @@ async function checkAccessibility(page: Page, stateName: string) {
     .disableRules(BROWSER_ONLY_RULES)
     .analyze();
   const findings = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
+    nodes
+      // `SelectField` draws its own text, under a transparent <select> that only takes the tap.
+      .filter(({ html }) => !(id === 'color-contrast' && html.startsWith('<select')))
+      .map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
   );
   expect.soft(findings, `accessibility of ${stateName}`).toEqual([]);
 }
