@@ -27,7 +27,7 @@ export interface ExportContent {
 export function readExportContent(
   { propertyId, poolId, span }: ExportSelection,
   signal?: AbortSignal,
-): AppThunk<ExportContent> {
+): AppThunk<Promise<ExportContent>> {
   return async (dispatch, getState) => {
     const pools = selectPools(getState(), propertyId).filter(({ id }) => poolId === null || id === poolId);
     // An addition is stored under its own month, which can differ from that of its reading.
@@ -65,7 +65,7 @@ interface ExportRequest {
 export function shareCsvExport(
   { property, poolName, content }: ExportRequest,
   controls: TaskControls,
-): AppThunk<void> {
+): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { platform: { sharing } }) => {
     const text = await runTaskAsync(formatReadingsCsv(content.entries, property.units), controls);
     const name = sanitizeFileName(poolName ? `${property.name} ${poolName}` : property.name);

@@ -22,7 +22,7 @@ type PickResult =
   /** `message` is text for the user. */
   | { status: 'refused'; message: string };
 
-export function pickCsvFile(): AppThunk<PickResult> {
+export function pickCsvFile(): AppThunk<Promise<PickResult>> {
   return async (_dispatch, _getState, { platform }) => {
     const picked = await platform.filePicker.pickTextFile({ maxBytes: MAX_FILE_BYTES });
     if (picked.status === 'cancelled') {
@@ -44,7 +44,7 @@ export function pickCsvFile(): AppThunk<PickResult> {
 export function previewCsvImport(
   { table, pool, options }: { table: CsvTable; pool: Pick<Pool, 'id' | 'name'>; options: PreviewOptions },
   controls: TaskControls,
-): AppThunk<ImportPreview> {
+): AppThunk<Promise<ImportPreview>> {
   return async (dispatch, getState, { platform: { clock } }) => {
     // Every month is read, because an imported reading may have been edited into any of them.
     const { readings } = await dispatch(readPoolMonths(pool.id, null, controls.signal));
@@ -73,7 +73,7 @@ export function importCsvReadings({
   newReadings,
   initials,
   onProgress,
-}: ImportRequest): AppThunk<number> {
+}: ImportRequest): AppThunk<Promise<number>> {
   return async (dispatch) => {
     await pauseTask();
     const readings = newReadings.map((planned) => ({

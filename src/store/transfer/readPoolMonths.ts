@@ -13,7 +13,7 @@ export function readPoolMonths(
   poolId: string,
   range: MonthRange | null,
   signal?: AbortSignal,
-): AppThunk<Pick<PoolRecords, 'readings' | 'additions'>> {
+): AppThunk<Promise<Pick<PoolRecords, 'readings' | 'additions'>>> {
   return async (dispatch, getState) => {
     const months = selectPoolSummary(getState(), poolId).months.filter(
       (month) => !range || isMonthInRange(month, range),

@@ -120,8 +120,8 @@ export function ExportForm({ property, properties, onChangeProperty }: ExportFor
         {preset === 'custom' && <DaySpanFields span={customSpan} onChange={setCustomSpan} />}
       </Section>
       <Footnote>
-        Each reading is one row, with its initials, notes and the chemicals added. The file opens in Excel,
-        Numbers and Google Sheets.
+        Each reading is one row, with its initials, notes and the chemicals added. Open the file in a
+        spreadsheet, or import it into Clearwell again.
       </Footnote>
     </Screen>
   );

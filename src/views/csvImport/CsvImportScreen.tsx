@@ -16,7 +16,10 @@ import { useCsvFile } from './useCsvFile';
 
 export function CsvImportScreen({ route }: RootScreenProps<'CsvImport'>): ReactElement {
   const pools = useImportablePools();
-  const poolOptions = usePoolOptions().filter(({ value }) => pools.some(({ id }) => id === value));
+  // The full label stays visible, because two properties can each have a pool of the same name.
+  const poolOptions = usePoolOptions()
+    .filter(({ value }) => pools.some(({ id }) => id === value))
+    .map(({ value, label }) => ({ value, label }));
   const selectedPoolId = useAppSelector(selectSelectedPoolId);
   const [poolId, setPoolId] = useState(
     () => route.params.poolId ?? (pools.find(({ id }) => id === selectedPoolId) ?? pools[0])?.id,

@@ -18,7 +18,10 @@ interface FormatQuestionsProps {
   onChange: (changes: Answers) => void;
 }
 
-/** A question stays after it is answered, so that the answer can be changed. */
+/**
+ * A question stays after it is answered, so that the answer can be changed. The temperature question can follow
+ * from the answer about dates, so it stands above that one, where it is seen without scrolling.
+ */
 export function FormatQuestions({ table, preview, answers, onChange }: FormatQuestionsProps): ReactElement {
   const { assignments, openQuestions } = preview;
   const isDateAsked = openQuestions.includes('dateOrder') || answers.dateOrder !== undefined;
@@ -34,18 +37,6 @@ export function FormatQuestions({ table, preview, answers, onChange }: FormatQue
   );
   return (
     <>
-      {dateMeanings && (
-        <ChoiceQuestion
-          title="Which comes first in the dates?"
-          options={[
-            { value: 'monthFirst', label: 'Month first' },
-            { value: 'dayFirst', label: 'Day first' },
-          ]}
-          meanings={dateMeanings}
-          value={answers.dateOrder}
-          onChange={(dateOrder) => onChange({ dateOrder })}
-        />
-      )}
       {temperatureMeanings && (
         <ChoiceQuestion
           title="Which unit are the temperatures in?"
@@ -56,6 +47,18 @@ export function FormatQuestions({ table, preview, answers, onChange }: FormatQue
           meanings={temperatureMeanings}
           value={answers.temperatureUnit}
           onChange={(temperatureUnit) => onChange({ temperatureUnit })}
+        />
+      )}
+      {dateMeanings && (
+        <ChoiceQuestion
+          title="Which comes first in the dates?"
+          options={[
+            { value: 'monthFirst', label: 'Month first' },
+            { value: 'dayFirst', label: 'Day first' },
+          ]}
+          meanings={dateMeanings}
+          value={answers.dateOrder}
+          onChange={(dateOrder) => onChange({ dateOrder })}
         />
       )}
     </>

@@ -62,7 +62,7 @@ export function SkippedBadges({ preview }: { preview: ImportPreview }): ReactEle
 
 function describeBlocker(preview: ImportPreview): string | null {
   if (preview.fileErrors.some(({ scope }) => scope === 'file')) {
-    return 'They can’t be read yet';
+    return 'Not ready to import';
   }
   return hasOpenQuestion(preview) ? 'Answer below to continue' : null;
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
@@ -41,6 +42,7 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
   const [run, startImport] = useImportRun(pool.id);
   const [initials, setInitials] = useState(useAppSelector(selectInitials));
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const initialsRef = useRef<TextInput>(null);
 
   if (run) {
     return (
@@ -66,7 +68,9 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
 
   function confirmImport(): void {
     setIsSubmitted(true);
-    if (preview && !isInitialsInvalid) {
+    if (isInitialsInvalid) {
+      initialsRef.current?.focus();
+    } else if (preview) {
       startImport(preview, normalizeInitials(initials));
     }
   }
@@ -85,23 +89,11 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
         />
       }
       footer={
-        <>
-          {missingInitialsCount > 0 && (
-            <TextField
-              label={`Initials for ${formatCount(missingInitialsCount, 'row')} without any`}
-              value={initials}
-              error={isSubmitted && isInitialsInvalid ? 'Enter initials, 1 to 4 letters' : null}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              onChangeText={setInitials}
-            />
-          )}
-          <Button
-            label={newCount > 0 ? `Import ${formatCount(newCount, 'reading')}` : 'Import readings'}
-            isDisabled={status !== 'ready' || newCount === 0}
-            onPress={confirmImport}
-          />
-        </>
+        <Button
+          label={newCount > 0 ? `Import ${formatCount(newCount, 'reading')}` : 'Import readings'}
+          isDisabled={status !== 'ready' || newCount === 0}
+          onPress={confirmImport}
+        />
       }
     >
       <PreviewHero
@@ -117,8 +109,20 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
           {preview.fileErrors.map(({ scope, message }) => (
             <Notice key={message} tone={scope === 'file' ? 'danger' : 'warning'} message={message} />
           ))}
-          <FormatQuestions table={table} preview={preview} answers={answers} onChange={changeAnswers} />
           <SourcePoolQuestion preview={preview} poolName={pool.name} onChange={changeAnswers} />
+          <FormatQuestions table={table} preview={preview} answers={answers} onChange={changeAnswers} />
+          {missingInitialsCount > 0 && (
+            <TextField
+              ref={initialsRef}
+              label="Initials"
+              hint={`For ${formatCount(missingInitialsCount, 'row')} without initials`}
+              value={initials}
+              error={isSubmitted && isInitialsInvalid ? 'Enter initials, 1 to 4 letters' : null}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              onChangeText={setInitials}
+            />
+          )}
           <InvalidRows errors={preview.rowErrors} />
           <ColumnList table={table} assignments={preview.assignments} onChange={changeColumn} />
         </>
