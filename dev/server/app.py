@@ -9,10 +9,11 @@ from flask_cors import CORS
 from pydantic import SecretStr
 
 from clearwell.app import create_app
-from clearwell.clock import SystemClock
 from clearwell.rate_limits.limiter import RateLimit
 from clearwell.services import Services
 from clearwell.settings import APP_REDIRECT_URI, Settings
+from dev.server.clock_routes import AdjustableClock
+from dev.server.clock_routes import blueprint as clock_blueprint
 from dev.server.identity_provider import CLIENT_ID, CLIENT_SECRET
 from dev.server.mailbox import MailboxMailer
 from dev.server.routes import blueprint as dev_blueprint
@@ -43,13 +44,14 @@ def create_development_app(database_url: str, sso_issuer_url: str) -> Flask:
         sso_redirect_uris=[APP_REDIRECT_URI, *preview_redirect_uris],
     )
     services = Services(
-        clock=SystemClock(),
+        clock=AdjustableClock(),
         mailer=MailboxMailer(),
         rate_limiter=UnlimitedRateLimiter(),
         app_store=SIGNER.create_app_store(),
     )
     app = create_app(settings, services)
     app.register_blueprint(dev_blueprint)
+    app.register_blueprint(clock_blueprint)
     app.register_blueprint(store_blueprint)
     CORS(app, origins=[LOCAL_ORIGIN_PATTERN], max_age=3600)
     return app

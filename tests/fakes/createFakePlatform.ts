@@ -17,7 +17,7 @@ import {
 export interface FakePlatformOptions {
   /** Without one, every request fails as if the server were unreachable. */
   server?: Pick<Http, 'fetch'> & { baseUrl?: string };
-  clock?: FakeClock;
+  clock?: Pick<FakeClock, 'now' | 'startTimer'>;
   /** How far the device's clock is ahead of `clock`. */
   clockSkewMs?: number;
   utcOffsetMinutes?: number;

@@ -1,9 +1,8 @@
+import { getBackoffMs } from '../../utils/api/backoff';
 import type { Clock } from '../../utils/platform/ports';
 import { MINUTE_MS } from '../../utils/time/localTime';
 
 const IDLE_INTERVAL_MS = 5 * MINUTE_MS;
-const FIRST_BACKOFF_MS = 2_000;
-const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 /** Lets the screen change first, and joins a burst of saves into one push. */
 const SAVE_DELAY_MS = 250;
 
@@ -66,14 +65,10 @@ export class SyncScheduler {
       return;
     }
     this.failureCount = isSuccessful ? 0 : this.failureCount + 1;
-    const delayMs = isSuccessful ? IDLE_INTERVAL_MS : Math.max(this.getBackoffMs(), minRetryDelayMs);
+    const delayMs = isSuccessful
+      ? IDLE_INTERVAL_MS
+      : Math.max(getBackoffMs(this.failureCount), minRetryDelayMs);
     this.cancelIdleTimer = this.clock.startTimer(() => void this.runNow(), delayMs);
-  }
-
-  /** The jitter keeps devices from returning all at once after an outage. */
-  private getBackoffMs(): number {
-    const ceilingMs = Math.min(FIRST_BACKOFF_MS * 2 ** (this.failureCount - 1), MAX_BACKOFF_MS);
-    return ceilingMs * (0.5 + Math.random() / 2);
   }
 
   private cancelTimers(): void {

@@ -40,10 +40,21 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
 }
 
 const FALLBACK_TEXT = 'Something went wrong. Try again.';
+const SERVER_FAILURE_TEXT = 'Clearwell’s server has a problem. Try again in a moment.';
+const STORE_UNREACHABLE_TEXT = 'The store can’t be reached right now. Try again later.';
 
 const TEXT_BY_CODE: Record<string, string> = {
   invalid_code: 'That code isn’t right. Check the email and try again.',
   code_expired: 'That code no longer works. Send a new one.',
+  invalid_request: 'That wasn’t accepted. Check what you typed and try again.',
+  seat_limit_reached: 'All seats are taken. Add seats or remove someone first.',
+  already_member: 'That person is already a member.',
+  already_invited: 'That address already has an invite.',
+  purchase_of_other_account:
+    'This subscription belongs to another Clearwell account. Sign in to that one to use it.',
+  invalid_receipt: 'The store couldn’t confirm this purchase.',
+  store_unavailable: STORE_UNREACHABLE_TEXT,
+  store_not_configured: STORE_UNREACHABLE_TEXT,
 };
 
 const TEXT_BY_STATUS: Record<number, string> = {
@@ -71,8 +82,6 @@ export function describeApiError(error: unknown): string {
   if (error.status === 429) {
     return describeRateLimit(error.retryAfterSeconds);
   }
-  if (error.status >= 500) {
-    return 'Clearwell’s server has a problem. Try again in a moment.';
-  }
-  return TEXT_BY_CODE[error.code ?? ''] ?? TEXT_BY_STATUS[error.status] ?? FALLBACK_TEXT;
+  const statusText = error.status >= 500 ? SERVER_FAILURE_TEXT : TEXT_BY_STATUS[error.status];
+  return TEXT_BY_CODE[error.code ?? ''] ?? statusText ?? FALLBACK_TEXT;
 }
