@@ -1,10 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from './theme/tokens';
 import { useColors } from './theme/useTheme';
 
-export type IconSource = LucideIcon;
+/** Any Lucide icon. */
+export type IconSource = typeof Check;
 
 interface IconProps {
   source: IconSource;

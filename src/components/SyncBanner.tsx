@@ -17,6 +17,7 @@ export function SyncBanner(): ReactElement {
   const pendingCount = useAppSelector(selectPendingCount);
   const rejectedCount = useAppSelector(selectRejectedCount);
   const pendingText = `${formatCount(pendingCount, 'pending change')}, saved on this phone`;
+  const rejectedText = `${formatCount(rejectedCount, 'change')} couldn’t be synced · Review`;
   return (
     <>
       {!isOnline && (
@@ -30,11 +31,8 @@ export function SyncBanner(): ReactElement {
         <Notice tone="warning" icon={CloudAlert} title={`Can’t sync right now · ${pendingText}`} />
       )}
       {rejectedCount > 0 && (
-        <Touchable onPress={() => navigation.navigate('RejectedChanges')}>
-          <Notice
-            tone="danger"
-            title={`${formatCount(rejectedCount, 'change')} couldn’t be synced · Review`}
-          />
+        <Touchable aria-label={rejectedText} onPress={() => navigation.navigate('RejectedChanges')}>
+          <Notice tone="danger" title={rejectedText} />
         </Touchable>
       )}
     </>

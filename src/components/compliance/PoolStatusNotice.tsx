@@ -39,7 +39,12 @@ export function PoolStatusNotice({ poolId, poolName }: PoolStatusNoticeProps): R
         </ClosureWarningNotice>
       )}
       {activeClosure && !activeIncident && (
-        <ClosedNotice closure={activeClosure} poolName={poolName} canReopen={role !== 'viewer'} />
+        <ClosedNotice
+          closure={activeClosure}
+          poolName={poolName}
+          canReopen={role !== 'viewer'}
+          hasReason={shownWarnings.length === 0}
+        />
       )}
     </>
   );
@@ -91,15 +96,15 @@ function IncidentNotice({ incident, poolName }: { incident: Incident; poolName?:
   );
 }
 
-function ClosedNotice({
-  closure,
-  poolName,
-  canReopen,
-}: {
+interface ClosedNoticeProps {
   closure: Closure;
   poolName?: string;
   canReopen: boolean;
-}): ReactElement {
+  /** False below a warning, which usually says the same. */
+  hasReason: boolean;
+}
+
+function ClosedNotice({ closure, poolName, canReopen, hasReason }: ClosedNoticeProps): ReactElement {
   const navigation = useNavigation();
   const timeContext = useTimeContext();
   const closedText = formatInlineDateTime(
@@ -110,8 +115,8 @@ function ClosedNotice({
     <Notice
       tone="warning"
       icon={DoorClosed}
-      title={`${poolName === undefined ? 'Closed' : `${poolName} closed`} since ${closedText}`}
-      message={`${closure.reason} · ${closure.initials}`}
+      title={`${poolName === undefined ? 'Closed' : `${poolName} closed`} since ${closedText} · ${closure.initials}`}
+      message={hasReason ? closure.reason : undefined}
     >
       {canReopen && (
         <Button

@@ -44,8 +44,8 @@ const SANITIZER_SECTIONS: Record<Sanitizer, LimitSection> = {
         { id: 'fcMax', label: 'Maximum' },
       ],
       [
-        { id: 'fcMinWithCya', label: 'Minimum with stabilizer' },
-        { id: 'cyaToFcRatioMax', label: 'Maximum stabilizer' },
+        { id: 'fcMinWithCya', label: 'Minimum with CYA' },
+        { id: 'cyaToFcRatioMax', label: 'Maximum CYA' },
       ],
     ],
   },

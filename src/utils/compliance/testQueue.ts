@@ -40,7 +40,7 @@ export function buildTestQueue<State extends PoolState>(
   return { tests: queue.slice(0, rowCount), hiddenDueCount: Math.max(0, dueCount - rowCount) };
 }
 
-/** Returns "due since 8:00 AM", "next at 4:00 PM", "tested 5 h ago" or "not tested yet". */
+/** Returns "due since 8:00 AM", "due at 4:00 PM", "tested 5 h ago" or "not tested yet". */
 export function describeQueuedTest({ state, status }: QueuedTest<PoolState>, context: TimeContext): string {
   if (status.kind === 'unscheduled') {
     return state.summary.latestReading
@@ -49,7 +49,7 @@ export function describeQueuedTest({ state, status }: QueuedTest<PoolState>, con
   }
   const instant = { at: status.scheduledMs, utcOffsetMinutes: context.now.utcOffsetMinutes };
   if (getLocalDay(instant) === getLocalDay(context.now)) {
-    return `${status.kind === 'due' ? 'due since' : 'next at'} ${formatClockTime(instant, context.uses24HourClock)}`;
+    return `${status.kind === 'due' ? 'due since' : 'due at'} ${formatClockTime(instant, context.uses24HourClock)}`;
   }
-  return `${status.kind === 'due' ? 'due since' : 'next'} ${formatInlineDateTime(instant, context)}`;
+  return `${status.kind === 'due' ? 'due since' : 'due'} ${formatInlineDateTime(instant, context)}`;
 }

@@ -3,7 +3,6 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReadingLocator } from '../../utils/readings/readingLocator';
 import type { DaySpan } from '../../utils/trends/span';
-import type { DaySpan } from '../../utils/trends/span';
 
 export type PropertiesStackParamList = {
   Properties: undefined;

@@ -33,7 +33,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const form = useFormik({
     initialValues: { email: initialEmail },
     validationSchema: formSchema,
-    onSubmit: async ({ email }) => sendCode.run(email.trim()),
+    onSubmit: ({ email }) => sendCode.run(email.trim()),
   });
 
   return (

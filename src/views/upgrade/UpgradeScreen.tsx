@@ -52,7 +52,7 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
     <Column gap="none" fill>
       <ScrollView bounces={false}>
         <UpgradeHero reason={reason} />
-        <Column gap="lg" style={styles.content}>
+        <Column style={styles.content}>
           <ProBenefits />
           <OfflineNotice action="subscribe" />
           {otherStore && (
@@ -101,7 +101,7 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { padding: SPACING.lg, paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
+  content: { padding: SPACING.lg, paddingBottom: 0 },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
