@@ -21,7 +21,13 @@ export function Badge({ label, tone = 'neutral', icon, accessibilityLabel }: Bad
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon source={icon} size={14} color={foreground} strokeWidth={2.4} />}
-      <Text variant="captionStrong" color={foreground} aria-label={accessibilityLabel} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.6}
+        color={foreground}
+        aria-label={accessibilityLabel}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -58,6 +58,7 @@ export function Button(props: ButtonProps): ReactElement {
         variant={size === 'large' ? 'button' : 'label'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={size === 'pill' ? 1.3 : 1.6}
         style={styles.label}
       >
         {label}

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { SPACING } from './theme/tokens';
 import { Touchable } from './Touchable';
@@ -12,6 +12,7 @@ interface ListRowProps {
   subtitle?: string;
   /** Muted text on the right. */
   value?: string;
+  badge?: ReactNode;
   icon?: IconSource;
   leading?: ReactNode;
   /** Replaces the chevron of a row that has `onPress`. Pass null for neither. */
@@ -22,30 +23,35 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, value, icon, leading, trailing, isDestructive, isDisabled, onPress } = props;
+  const { title, subtitle, value, badge, icon, leading, trailing, isDestructive, isDisabled, onPress } =
+    props;
   const hasChevron = onPress !== undefined && trailing === undefined && !isDestructive;
   const content = (
     <>
       {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'primary'} />}
       {leading}
-      <Column gap="none" fill>
-        <Text
-          variant={isDestructive || leading ? 'bodyStrong' : 'bodyMedium'}
-          color={isDestructive ? 'danger' : 'text'}
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
+      {/* The value and badge move below the title when the row is too narrow for both. */}
+      <Row gap="xs" justify="space-between" wrap fill>
+        <Column gap="none" style={styles.text}>
+          <Text
+            variant={isDestructive || leading ? 'bodyStrong' : 'bodyMedium'}
+            color={isDestructive ? 'danger' : 'text'}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {value !== undefined && (
           <Text variant="secondary" color="textMuted">
-            {subtitle}
+            {value}
           </Text>
         )}
-      </Column>
-      {value !== undefined && (
-        <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+        {badge}
+      </Row>
       {hasChevron ? <Icon source={ChevronRight} size={18} color="textMuted" /> : trailing}
     </>
   );
@@ -67,5 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  value: { maxWidth: '45%' },
+  text: { flexShrink: 1 },
 });

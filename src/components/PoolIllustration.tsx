@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { useColors } from './theme/useTheme';
+import { useTheme } from './theme/useTheme';
 
 export function PoolIllustration(): ReactElement {
-  const colors = useColors();
+  const { colors, dark } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={204} height={152} viewBox="0 0 204 152">
@@ -17,7 +17,7 @@ export function PoolIllustration(): ReactElement {
         <Path
           d="M50 118V31A14 14 0 0 1 78 31M88 118V31A14 14 0 0 1 116 31M50 55H88M50 77H88M50 99H88"
           fill="none"
-          stroke={colors.brand}
+          stroke={dark ? colors.onHeroMuted : colors.brand}
           strokeWidth={6}
           strokeLinecap="round"
         />

@@ -50,7 +50,7 @@ export function HoldHero({
   const endMs = getHoldEndMs(incident);
   return (
     <HeroCard>
-      <Column gap="xs">
+      <Column gap="sm">
         <Text variant="secondary" color="onHeroMuted">
           {caption}
         </Text>

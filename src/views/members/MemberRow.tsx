@@ -1,11 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
 import { Avatar, IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Stack';
 import type { Member } from '../../utils/api/teamTypes';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { formatAge } from '../../utils/time/formatTime';
@@ -29,12 +26,7 @@ export function MemberRow({ member, nowMs, onPress }: MemberRowProps): ReactElem
       title={name ?? email}
       subtitle={name === null ? undefined : email}
       leading={<Avatar name={displayName ?? email} />}
-      trailing={
-        <Row gap="xs">
-          <Badge label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
-          {onPress && <Icon source={ChevronDown} size={16} color="textMuted" />}
-        </Row>
-      }
+      badge={<Badge label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />}
       onPress={onPress}
     />
   );

@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             title={user.displayName || 'Your account'}
             subtitle={user.email}
             leading={<Avatar name={user.displayName || user.email} />}
-            trailing={hasPro ? <Badge label="Pro" tone="primary" /> : undefined}
+            badge={hasPro && <Badge label="Pro" tone="primary" />}
             onPress={() => navigation.navigate('Account')}
           />
         </ListGroup>

@@ -33,7 +33,7 @@ export function SignInScreen(): ReactElement {
         <Text role="heading" variant="hero" color="onHero" style={styles.name}>
           Clearwell
         </Text>
-        <Text variant="lead" color="onHeroMuted">
+        <Text variant="lead" maxFontSizeMultiplier={1.3} color="onHeroMuted">
           Test the water, dose it right,{'\n'}and be ready for the inspector.
         </Text>
       </HeroCard>
