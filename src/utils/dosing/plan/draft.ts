@@ -7,7 +7,6 @@ import { PURPOSES } from '../purposes';
 import { calculateSafeDose, type DoseRequest } from '../safeDose';
 import type { Purpose } from '../types';
 import { findPendingRetest, findRunningWait, type Wait } from '../waits';
-import { roundPrediction } from '../waterEstimate';
 import type { Advice, DoseStep, DraftStep, PlanContext, PlanDraft, StepId } from './types';
 
 /** True if the value was measured with the plan's reading, or within a day of it. Only such values are corrected. */
@@ -32,7 +31,7 @@ export function getValueStatus(
   }
   return getTargetStatus({
     parameterId,
-    value: roundPrediction(context.measurements, parameterId, value),
+    value,
     bound: bounds[parameterId],
     range: context.ranges[parameterId],
     units: context.units,

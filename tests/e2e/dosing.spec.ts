@@ -1,0 +1,68 @@
+import { logStep, openCalculator, openCorrections } from './support/dosingActions';
+import { createAccount, expect, test } from './support/fixtures';
+import { fillInputs, getButton } from './support/readingActions';
+
+const UNBALANCED_TEST = { fc: 1, ph: 7.9, ta: 100, ch: 300, cya: 0, tds: 1000, tempF: 82 };
+
+async function calculateDichlorDose(page) {
+  await openCalculator(page);
+  await fillInputs(page, { Volume: '20,000', Current: '1', Target: '3' });
+  await page.getByLabel('Product').selectOption({ label: 'Dichlor 56%' });
+}
+
+test('20,000 gal from 1 to 3 ppm takes 9.6 oz of dichlor, which adds 1.8 ppm CYA', async ({ openDevice }) => {
+  const { page } = await openDevice(await createAccount({ isPro: true }));
+
+  await calculateDichlorDose(page);
+
+  await expect(page.getByText('9.6 oz', { exact: true })).toBeVisible();
+  await expect(page.getByText('+1.8 ppm CYA')).toBeVisible();
+  await expect(page.getByText('Add to 20,000 gal')).toBeVisible();
+});
+
+test('the same dose in metric units is 272 g, with the volume in liters', async ({ openDevice }) => {
+  const { page } = await openDevice(await createAccount({ isPro: true }));
+  await calculateDichlorDose(page);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: /^Metric/ }).click();
+  await openCalculator(page);
+
+  await expect(page.getByText('272 g', { exact: true })).toBeVisible();
+  await expect(page.getByText('Add to 75,708 L')).toBeVisible();
+});
+
+test('liquid chlorine from 5 to 3 ppm asks for a product that lowers it', async ({ openDevice }) => {
+  const { page } = await openDevice(await createAccount());
+  await openCalculator(page);
+
+  await fillInputs(page, { Volume: '20000', Current: '5', Target: '3' });
+
+  await expect(page.getByText('Choose a product that lowers this value')).toBeVisible();
+  await expect(page.getByText(/fl oz/)).toBeHidden();
+});
+
+test('a step logged offline survives a restart, and counts in a colleague’s plan', async ({ openDevice }) => {
+  const owner = await createAccount({ isPro: true });
+  const editor = await createAccount();
+  const pool = await owner.seedPool({ isIndoor: true });
+  await owner.seedReadings(pool, [UNBALANCED_TEST]);
+  await owner.addMember(pool.propertyId, editor, 'editor');
+  const editorDevice = await openDevice(editor);
+  await openCorrections(editorDevice.page);
+
+  await editorDevice.goOffline();
+  await logStep(editorDevice.page, 1);
+  await editorDevice.restart();
+  await expect(editorDevice.page.getByText(/1 (pending )?change/).first()).toBeVisible();
+  await editorDevice.goOnline();
+  await expect(editorDevice.page.getByText(/1 (pending )?change/)).toBeHidden();
+
+  const { page } = await openDevice(owner);
+  await openCorrections(page);
+  await expect(page.getByRole('group', { name: 'Step 1' })).toContainText(/Muriatic acid 31\.45%Added/);
+  await expect(page.getByText(/^Circulate until .* before step 2$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Log as added/ })).toHaveCount(1);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /fl oz muriatic acid/)).toBeVisible();
+});
