@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { getKeyValues } from '../../utils/pools/latestValues';
@@ -13,18 +13,22 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { STATUS_LABELS } from '../StatusIcon';
 import { Text } from '../Text';
-import { SPACING } from '../theme/tokens';
 
 const SURFACE_COLORS = { label: 'textMuted', value: 'text', outOfTarget: 'danger' } as const;
 const HERO_COLORS = { label: 'onHeroMuted', value: 'onHero', outOfTarget: 'onHeroDanger' } as const;
+
+/** The window width, divided by the text scale, below which the values take two rows. */
+const MIN_SINGLE_ROW_WIDTH = 300;
 
 /** The pool's latest main values, in columns. A value from an earlier day shows that day. */
 export function KeyValues({ context, isOnHero }: { context: PoolContext; isOnHero?: boolean }): ReactElement {
   const { pool, summary, ranges, units } = context;
   const timeContext = useTimeContext();
+  const { width, fontScale } = useWindowDimensions();
+  const columnStyle = width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.halfColumn : styles.column;
   const colors = isOnHero ? HERO_COLORS : SURFACE_COLORS;
   return (
-    <Row gap="xs" align="flex-start" wrap style={styles.row}>
+    <Row gap="xs" align="flex-start" wrap>
       {getKeyValues(pool, summary).map(({ parameterId, latest, earlierDay }) => {
         const status = latest
           ? getTargetStatus({ ...latest, parameterId, range: ranges[parameterId], units })
@@ -32,7 +36,7 @@ export function KeyValues({ context, isOnHero }: { context: PoolContext; isOnHer
         const color = isOutOfTarget(status) ? colors.outOfTarget : colors.value;
         const degreeSign = parameterId === 'tempF' ? '°' : '';
         return (
-          <Column key={parameterId} gap="none" style={styles.column}>
+          <Column key={parameterId} gap="none" style={columnStyle}>
             <Text variant="caption" color={colors.label}>
               {PARAMETERS[parameterId].shortLabel}
             </Text>
@@ -64,7 +68,7 @@ export function KeyValues({ context, isOnHero }: { context: PoolContext; isOnHer
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: SPACING.sm },
+  halfColumn: { width: '48%' },
   column: { flexGrow: 1, minWidth: '22%' },
   arrow: { marginLeft: 2 },
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LsiBand } from '../../utils/chemistry/lsi';
 import type { LsiSummary } from '../../utils/readings/lsiSummary';
 import { HeroCard } from '../HeroCard';
@@ -17,6 +17,7 @@ const BAND_COLORS: Record<LsiBand, ColorName> = {
 const GAUGE_WIDTH_FRACTION = 0.35;
 const MAX_GAUGE_WIDTH = 140;
 const COMPACT_GAUGE_WIDTH = 64;
+const MAX_FONT_SCALE = 1.3;
 const COMPACT_MAX_FONT_SCALE = 1.2;
 
 interface LsiHeroProps extends LsiSummary {
@@ -49,7 +50,7 @@ export const LsiHero = memo(function LsiHero({ isCompact, ...summary }: LsiHeroP
 function FullText({ band, valueText, statusText, qualifier }: LsiSummary): ReactElement {
   return (
     <Column gap="none" fill>
-      <Text variant="secondary" color="onHeroMuted">
+      <Text variant="secondary" color="onHeroMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         Saturation index
       </Text>
       {valueText !== null && (
@@ -57,20 +58,26 @@ function FullText({ band, valueText, statusText, qualifier }: LsiSummary): React
           {valueText}
         </Text>
       )}
-      <Row gap="none" align="baseline" wrap style={styles.status}>
+      <View style={styles.status}>
         <Text
           variant={band && valueText === null ? 'fieldValue' : 'bodyStrong'}
           color={band ? BAND_COLORS[band] : 'onHero'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.shrink}
         >
           {statusText}
         </Text>
         {qualifier !== null && (
-          <Text variant="caption" color="onHeroMuted" style={styles.shrink}>
+          <Text
+            variant="caption"
+            color="onHeroMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.shrink}
+          >
             {qualifier}
           </Text>
         )}
-      </Row>
+      </View>
     </Column>
   );
 }
@@ -108,6 +115,6 @@ function CompactText({ band, valueText, statusText, qualifier }: LsiSummary): Re
 const styles = StyleSheet.create({
   full: { minHeight: 116, justifyContent: 'center', paddingVertical: SPACING.sm + 2 },
   compact: { paddingVertical: 6, paddingHorizontal: 14, borderRadius: RADII.field },
-  status: { columnGap: SPACING.sm },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   shrink: { flexShrink: 1 },
 });

@@ -52,7 +52,7 @@ export function PoolCard({ poolId, onOpen, onLogReading }: PoolCardProps): React
         {latestReading && <KeyValues context={context} />}
       </Touchable>
       <PoolStatusNotice poolId={poolId} />
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <Text variant="secondary" color="textMuted" style={styles.stamp}>
           {latestReading ? describeReadingStamp(latestReading, timeContext) : 'No readings yet'}
         </Text>
@@ -63,7 +63,6 @@ export function PoolCard({ poolId, onOpen, onLogReading }: PoolCardProps): React
           variant="tonal"
           size="small"
           onPress={onLogReading}
-          style={styles.button}
         />
       </Row>
     </Card>
@@ -74,6 +73,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm + 2 },
   summary: { gap: SPACING.sm + 2 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  stamp: { flex: 1 },
-  button: { maxWidth: '60%' },
+  stamp: { flexGrow: 1 },
 });

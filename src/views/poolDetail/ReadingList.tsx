@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import type { PoolContext } from '../../hooks/usePoolContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import type { ReadingListItem } from '../../utils/readings/readingList';
 import { formatDay, formatMonth } from '../../utils/time/formatTime';
+import { ListCell } from './ListCell';
 import { PoolOverview } from './PoolOverview';
 import { ReadingRow } from './ReadingRow';
 import { useReadingPages } from './useReadingPages';
@@ -19,6 +21,7 @@ import { useReadingPages } from './useReadingPages';
 export function ReadingList({ context }: { context: PoolContext }): ReactElement {
   const { pool, summary, ranges, units, role } = context;
   const timeContext = useTimeContext();
+  const isFocused = useIsFocused();
   const isFirstSync = useIsFirstSync();
   const { items, status, earlierMonth, loadEarlierMonth, retry } = useReadingPages(pool.id, summary.months);
 
@@ -66,7 +69,9 @@ export function ReadingList({ context }: { context: PoolContext }): ReactElement
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      onEndReached={loadEarlierMonth}
+      CellRendererComponent={ListCell}
+      // A covered list has no height, and would count as scrolled to its end.
+      onEndReached={isFocused ? loadEarlierMonth : undefined}
       // A new reading must appear at the top, not above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<PoolOverview context={context} />}

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { LsiChip } from '../../components/readings/LsiChip';
@@ -58,7 +59,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
           <ReadingOriginBadge reading={reading} />
           <LsiChip water={reading} />
         </Row>
-        <Row gap="none" wrap style={styles.values}>
+        <View style={styles.values}>
           {shownValues.map((value) => (
             <InlineValue key={value.parameterId} {...value} units={units} />
           ))}
@@ -67,7 +68,7 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
               +{hiddenCount} more
             </Text>
           )}
-        </Row>
+        </View>
       </Column>
       <Icon source={ChevronRight} size={18} color="textMuted" />
     </Touchable>
@@ -111,5 +112,5 @@ const useStyles = createThemedStyles((colors) => ({
   first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   stamp: { flexGrow: 1 },
-  values: { columnGap: SPACING.lg },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.lg },
 }));

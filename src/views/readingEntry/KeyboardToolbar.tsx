@@ -13,10 +13,7 @@ import type { Bound } from '../../utils/records/types';
 import { BOUND_SYMBOLS } from '../../utils/units/parameterUnits';
 import type { InputId } from './useInputFocus';
 
-const BOUND_LABELS: [Bound, string][] = [
-  ['below', 'Below the kit’s range'],
-  ['above', 'Above the kit’s range'],
-];
+const BOUND_WORDS: Record<Bound, string> = { below: 'Below', above: 'Above' };
 
 interface KeyboardToolbarProps {
   previousInputId: InputId | undefined;
@@ -42,21 +39,12 @@ export function KeyboardToolbar(props: KeyboardToolbarProps): ReactElement {
   } as const;
   return (
     <Row gap="xs" role="toolbar" aria-label="Keyboard">
-      {onToggleBound &&
-        BOUND_LABELS.map(([option, label]) => (
-          <Touchable
-            key={option}
-            role="checkbox"
-            aria-label={label}
-            aria-checked={bound === option}
-            onPress={() => onToggleBound(option)}
-            style={[styles.bound, bound === option && styles.selectedBound]}
-          >
-            <Text variant="value" color={bound === option ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.2}>
-              {BOUND_SYMBOLS[option]}
-            </Text>
-          </Touchable>
-        ))}
+      {onToggleBound && (
+        <>
+          <BoundKey bound="below" isSelected={bound === 'below'} onToggle={onToggleBound} />
+          <BoundKey bound="above" isSelected={bound === 'above'} onToggle={onToggleBound} />
+        </>
+      )}
       {!saveButton && <View style={styles.spacer} />}
       <IconButton
         icon={ChevronUp}
@@ -71,6 +59,38 @@ export function KeyboardToolbar(props: KeyboardToolbarProps): ReactElement {
   );
 }
 
+interface BoundKeyProps {
+  bound: Bound;
+  isSelected: boolean;
+  onToggle: (bound: Bound) => void;
+}
+
+/** Has a word below its symbol, which alone would look like Previous or Next. */
+function BoundKey({ bound, isSelected, onToggle }: BoundKeyProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`${BOUND_WORDS[bound]} the kit’s range`}
+      aria-checked={isSelected}
+      onPress={() => onToggle(bound)}
+      style={[styles.bound, isSelected && styles.selectedBound]}
+    >
+      <Text
+        variant="cardTitle"
+        color={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={1}
+        style={styles.symbol}
+      >
+        {BOUND_SYMBOLS[bound]}
+      </Text>
+      <Text variant="tab" color={isSelected ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={1}>
+        {BOUND_WORDS[bound]}
+      </Text>
+    </Touchable>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   bound: {
     width: SIZES.touchTarget,
@@ -82,5 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.small,
   },
   selectedBound: { borderColor: colors.primary, backgroundColor: colors.primary },
+  symbol: { marginVertical: -3 },
   spacer: { flex: 1 },
 }));

@@ -26,6 +26,8 @@ interface ParameterFieldProps extends InputControls {
   isTotalChlorine: boolean;
   hasStatusLabel: boolean;
   hasAutoFocus: boolean;
+  /** Selects the value on focus, so that typing replaces it. */
+  isEdit: boolean;
   isEditable: boolean;
   onChange: (parameterId: ParameterId, text: string) => void;
   onToggleTotalChlorine: () => void;
@@ -67,6 +69,7 @@ export const ParameterField = memo(function ParameterField(props: ParameterField
       error={error}
       editable={isEditable}
       autoFocus={props.hasAutoFocus}
+      selectTextOnFocus={props.isEdit}
       keyboardType={parameterId === 'batherCount' ? 'number-pad' : 'decimal-pad'}
       // Any other return key makes iOS add its own bar above the keypad, below the form's toolbar.
       returnKeyType="default"

@@ -71,6 +71,7 @@ export function ParameterSections(props: ParameterSectionsProps): ReactElement[]
         isTotalChlorine={parameterId === 'cc' && values.isTotalChlorine}
         hasStatusLabel={columnCount === 1 || width / fontScale >= MIN_STATUS_LABEL_WIDTH}
         hasAutoFocus={isEditable && !formContext.original && index === 0}
+        isEdit={formContext.original !== null}
         isEditable={isEditable}
         onChange={changeField}
         onToggleTotalChlorine={toggleTotal}

@@ -6,6 +6,7 @@ import { Row } from '../../components/Stack';
 import { FieldError } from '../../components/TextField';
 import { SPACING } from '../../components/theme/tokens';
 import type { RecordForm } from '../../hooks/useRecordForm';
+import { RecordUnavailableError } from '../../store/records/ChangeSet';
 import { areInitialsValid, normalizeInitials } from '../../utils/readings/initials';
 import type { ReadingFormValues } from '../../utils/readings/readingForm';
 import { splitBound, toggleBound } from '../../utils/readings/readingInput';
@@ -55,7 +56,11 @@ export function ReadingFooter(props: ReadingFooterProps): ReactElement {
 
   return (
     <>
-      {form.hasSaveFailed && <SaveFailedNotice />}
+      {form.saveError instanceof RecordUnavailableError ? (
+        <FieldError message="This reading was deleted meanwhile. The owner can restore it, and then you can save." />
+      ) : (
+        form.hasSaveFailed && <SaveFailedNotice />
+      )}
       {errors.measurements !== undefined && <FieldError message={errors.measurements} />}
       {hasToolbar && (
         <KeyboardToolbar

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
@@ -53,7 +53,7 @@ export function HistoryEventCard({
             {title}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {[formatDateTime(instant, timeContext), accountName].filter(Boolean).join(' · ')}
+            {[formatDateTime(instant, timeContext), accountName].filter(Boolean).join('\n')}
           </Text>
         </Column>
       </Row>
@@ -84,18 +84,18 @@ export function HistoryEventCard({
 
 function FieldRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <Row gap="none" justify="space-between" wrap accessible style={styles.field}>
+    <View accessible style={styles.field}>
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
       <Text variant="label" style={styles.value}>
         {children}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { columnGap: SPACING.lg },
+  field: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
   value: { flexShrink: 1 },
 });

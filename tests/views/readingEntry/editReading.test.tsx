@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { deleteReading } from '../../../src/store/records/readingThunks';
 import { HOUR_MS } from '../../../src/utils/time/localTime';
 import { fillInputs, pressControl } from '../../support/formActions';
 import { readAllReadings } from '../../support/storeActions';
@@ -42,6 +43,17 @@ it('adds no version when nothing changed', async () => {
   expect(await readAllReadings(device, device.pool.id)).toMatchObject([
     { history: [], editorInitials: null },
   ]);
+});
+
+it('keeps the form and names the cause when the reading was deleted meanwhile', async () => {
+  const { store, readings } = await openEntry({ isEdit: true, readings: [{ ph: 7.7 }] });
+  await fillInputs({ pH: '7.5' });
+  await act(() => store.dispatch(deleteReading(readings[0])));
+
+  await pressControl('Save changes');
+
+  expect(await screen.findByRole('alert', { name: /^This reading was deleted/ })).toBeVisible();
+  expect(screen.getByLabelText('pH')).toHaveDisplayValue('7.5');
 });
 
 it('keeps the zone of a reading whose time is edited from another zone', async () => {
