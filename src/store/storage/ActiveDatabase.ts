@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { KeyValueDatabase, KeyValueStorage } from '../../utils/platform/ports';
 import { AccountDatabase } from './AccountDatabase';
 import type { StateUpdate } from './stateUpdate';
@@ -5,6 +6,8 @@ import { StorageError } from './StorageError';
 
 /** Holds the database of the signed-in account. Each account has its own, so none sees another's changes. */
 export class ActiveDatabase {
+  /** Two open instances, each with its own cache, would overwrite each other's writes. */
+  private readonly enqueue = createSerialQueue();
   private database: AccountDatabase | null = null;
 
   constructor(
@@ -23,19 +26,27 @@ export class ActiveDatabase {
     return this.database;
   }
 
-  async open(userId: string): Promise<void> {
-    await this.close();
-    this.database = await AccountDatabase.open(this.getDeviceDatabase(userId), this.onUpdate);
+  open(userId: string): Promise<void> {
+    return this.enqueue(async () => {
+      await this.closeDatabase();
+      this.database = await AccountDatabase.open(this.getDeviceDatabase(userId), this.onUpdate);
+    });
   }
 
-  async close(): Promise<void> {
+  close(): Promise<void> {
+    return this.enqueue(() => this.closeDatabase());
+  }
+
+  erase(userId: string): Promise<void> {
+    return this.enqueue(async () => {
+      await this.closeDatabase();
+      await this.getDeviceDatabase(userId).clear();
+    });
+  }
+
+  private async closeDatabase(): Promise<void> {
     await this.database?.close();
     this.database = null;
-  }
-
-  async erase(userId: string): Promise<void> {
-    await this.close();
-    await this.getDeviceDatabase(userId).clear();
   }
 
   private getDeviceDatabase(userId: string): KeyValueDatabase {

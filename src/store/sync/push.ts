@@ -4,9 +4,10 @@ import { splitIntoBatches } from '../../utils/collections';
 import type { AnyRecord } from '../../utils/records/recordTypes';
 import { getRecordKey, MAX_RECORDS_PER_TRANSACTION, updateEntries } from '../storage/entries';
 import { type Change, readOutbox, removeFromOutbox } from '../storage/outbox';
-import { readPropertyState } from '../storage/propertyState';
+import { type PropertyState, readPropertyState } from '../storage/propertyState';
 import type { Entry } from '../storage/shards';
 import type { PropertyContext } from './context';
+import { isRestoring } from './plan';
 import { recordRejections } from './rejections';
 
 export const MAX_CHANGES_PER_PUSH = 500;
@@ -71,19 +72,38 @@ function applyOutcome(
   };
 }
 
+/** After a restore, the parent may be on its way back from the owner's device. */
+function isAwaitingParent({ rejectionReason }: ChangeOutcome, state: PropertyState): boolean {
+  return rejectionReason === 'parent_missing' && isRestoring(state);
+}
+
+/** Makes the version one of the lost records, which are sent again after each pull that brings changes. */
+function deferChange(entry: Entry, { changeId, record }: Change): Entry {
+  return entry.pendingChangeId === changeId
+    ? { ...entry, synced: entry.pending, generation: 0, pending: null, pendingChangeId: null }
+    : { ...entry, synced: record, generation: 0 };
+}
+
 /** A change leaves the outbox in the same write that stores its result or lists it as rejected. */
 async function settleChanges(context: PropertyContext, outcomes: ChangeOutcome[]): Promise<void> {
   const { database, propertyId } = context;
   for (const batch of splitIntoBatches(outcomes, MAX_RECORDS_PER_TRANSACTION)) {
     await database.transact(async (transaction) => {
-      const { generation } = await readPropertyState(transaction, propertyId);
-      await recordRejections(transaction, context, batch);
+      const state = await readPropertyState(transaction, propertyId);
+      await recordRejections(
+        transaction,
+        context,
+        batch.filter((outcome) => !isAwaitingParent(outcome, state)),
+      );
       await updateEntries(
         transaction,
         propertyId,
         batch.map((outcome) => ({
           ...getRecordKey(outcome.change),
-          apply: (entry) => applyOutcome(entry, outcome, generation),
+          apply: (entry) =>
+            isAwaitingParent(outcome, state)
+              ? deferChange(entry, outcome.change)
+              : applyOutcome(entry, outcome, state.generation),
         })),
       );
       await removeFromOutbox(

@@ -29,7 +29,8 @@ async function detachProperty(transaction: Transaction, propertyId: string): Pro
   return true;
 }
 
-async function revokeProperty(context: PropertyContext): Promise<void> {
+/** Its keys stay until the next call of `removeRevokedProperties`. */
+export async function dropProperty(context: PropertyContext): Promise<void> {
   do {
     await drainOutbox(context, (changes) => Promise.resolve(rejectAll(changes, 'revoked')));
   } while (
@@ -42,7 +43,7 @@ export async function removeRevokedProperties(context: SyncContext): Promise<voi
   const { database, status } = context;
   const { accessByPropertyId } = await database.transact(readAccountState);
   for (const propertyId of status.revokedPropertyIds.filter((id) => accessByPropertyId[id])) {
-    await revokeProperty({ ...context, propertyId });
+    await dropProperty({ ...context, propertyId });
   }
   for (const propertyId of (await database.transact(readAccountState)).erasablePropertyIds) {
     await database.removeByPrefix(getPropertyPrefix(propertyId));

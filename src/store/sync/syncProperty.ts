@@ -1,11 +1,13 @@
 import { getResponseData } from '../../utils/api/client';
 import { hasErrorCode } from '../../utils/api/errors';
 import type { ServerStatus } from '../../utils/api/types';
+import { readRecords } from '../storage/entries';
 import { loadPropertyState, type PropertyContext, savePropertyState } from './context';
 import { findPropertyStatus, isRestoring, needsFullPull, planFullPull, wasServerRestored } from './plan';
 import { pullRecords } from './pull';
 import { pushOutbox } from './push';
 import { removePurgedRecords, resendLostRecords } from './reconciliation';
+import { dropProperty } from './revocation';
 
 function fetchStatus({ api }: PropertyContext): Promise<ServerStatus> {
   return getResponseData(api.GET('/sync/status'));
@@ -39,6 +41,17 @@ async function finishPurge(context: PropertyContext): Promise<void> {
   }
 }
 
+/** True if neither the server nor the device has the property's record, so there is nothing to pull. */
+async function wasCreationRejected({ database, propertyId, status }: PropertyContext): Promise<boolean> {
+  if (findPropertyStatus(status, propertyId)) {
+    return false;
+  }
+  const records = await database.transact((transaction) =>
+    readRecords(transaction, propertyId, 'property', [propertyId]),
+  );
+  return records.length === 0;
+}
+
 /** Every step stores its progress, so the next sync continues after a failure or a kill at any point. */
 export async function syncProperty(context: PropertyContext): Promise<void> {
   const { status, propertyId } = context;
@@ -53,6 +66,10 @@ export async function syncProperty(context: PropertyContext): Promise<void> {
     await resendLostRecords(context);
   }
   await pushOutbox(context);
+  if (await wasCreationRejected(context)) {
+    await dropProperty(context);
+    return;
+  }
   await pullOrRestart(context);
   await finishPurge(context);
 }

@@ -1,3 +1,4 @@
+import { saveProperty } from '../../../src/store/records/propertyThunks';
 import {
   selectPendingCount,
   selectRejectedChanges,
@@ -132,6 +133,16 @@ describe('a rejected change', () => {
     expect(selectRejectedChanges(device.store.getState())).toMatchObject([
       { reason: 'forbidden', record: { ph: 7.9 } },
     ]);
+  });
+
+  it('that created a property does not make later syncs fail', async () => {
+    const device = await createStoreWithPool();
+    await device.store.dispatch(saveProperty({ name: '', units: 'us' }));
+
+    await syncDevices(device, device);
+
+    expect(selectRejectedChanges(device.store.getState())).toMatchObject([{ type: 'property' }]);
+    expect(selectSyncStatus(device.store.getState()).failure).toBeNull();
   });
 
   it('stays listed across a restart until it is dismissed', async () => {
