@@ -19,7 +19,7 @@ function getTransformOptions(entryPoints, options, getDependencies) {
 
 module.exports = mergeConfig(defaultConfig, {
   // Babel inlines these variables, so a cached file must not outlive their values.
-  cacheVersion: JSON.stringify([CLEARWELL_API_URL, API_PORT]),
+  cacheVersion: JSON.stringify([API_PORT, CLEARWELL_API_URL]),
   // Metro would otherwise crawl and watch the server's virtual environment and the tests' output.
   resolver: { blockList: ['server', 'output'].map(matchDirectory) },
   transformer: { getTransformOptions },
