@@ -43,12 +43,8 @@ export function ChartSeries({ layout, metric, additionTimes, width }: ChartSerie
     y: plot.bottom + ADDITION_MARK_OFFSET,
   }));
   // The data is in chart coordinates already, because taps are matched against the same positions.
-  const frame = {
-    standalone: false,
-    domain: { x: [0, width] as [number, number], y: [0, CHART_HEIGHT] as [number, number] },
-    range: { x: [0, width] as [number, number], y: [0, CHART_HEIGHT] as [number, number] },
-    groupComponent: <G />,
-  };
+  const extent: Record<'x' | 'y', [number, number]> = { x: [0, width], y: [0, CHART_HEIGHT] };
+  const frame = { standalone: false, domain: extent, range: extent, groupComponent: <G /> };
   const getMarkerStyle = (fill: string) => ({
     data: { fill, stroke: colors.surface, strokeWidth: isDense ? 0.75 : 1.5 },
   });

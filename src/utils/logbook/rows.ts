@@ -1,3 +1,4 @@
+import { compareStrings } from '../collections';
 import type { DisplayOptions } from '../readings/readingChanges';
 import type { Addition, Closure, Incident, PoolRecords, Reading } from '../records/types';
 import { formatTimeOfDay } from '../time/formatTime';
@@ -93,7 +94,7 @@ function listClosureEntries(closure: Closure): Entry[] {
 
 /** Compares UTC instants, so the hour that repeats when daylight saving time ends stays in order. */
 function compareEntries(first: Entry, second: Entry): number {
-  return Number(first.instant.at > second.instant.at) - Number(first.instant.at < second.instant.at);
+  return compareStrings(first.instant.at, second.instant.at);
 }
 
 /** Returns the rows of every record by local day (`YYYY-MM-DD`), oldest first. */

@@ -3,8 +3,15 @@ import { savePool } from '../../../src/store/records/poolThunks';
 import { saveProperty } from '../../../src/store/records/propertyThunks';
 import { saveReading } from '../../../src/store/records/readingThunks';
 import { buildReadingContent, MONTH } from '../../support/builders';
-import { createSignedInStore, createStoreWithPool, restartApp } from '../../support/createSignedInStore';
-import { getMarchInstant } from '../../support/logbookBuilders';
+import {
+  createSignedInStore,
+  createStartedStore,
+  createStoreWithPool,
+  OWNER_EMAIL,
+  restartApp,
+  signIn,
+} from '../../support/createSignedInStore';
+import { buildDailyReadings, getMarchInstant } from '../../support/logbookBuilders';
 import { renderScreen } from '../../support/renderApp';
 import { selectOption } from '../../support/selectOption';
 
@@ -164,6 +171,23 @@ describe('export', () => {
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Upgrade', params: { reason: 'pdf' } });
     expect(platform.pdfExporter.requests).toEqual([]);
+  });
+
+  it('is off while the first download of the property is unfinished', async () => {
+    const { server, property, pool } = await createStoreWithPool({ isPro: true });
+    const readings = buildDailyReadings('2026-01-01', 100, 12);
+    server.seedRecords(
+      property.id,
+      readings.map((reading) => ({ type: 'reading', record: { ...reading, poolId: pool.id } })),
+    );
+    const device = await createStartedStore({ server });
+    server.delayNextResponse('/sync/pull', async () => device.platform.connectivity.setOnline(false));
+    await signIn(device, OWNER_EMAIL);
+
+    await renderScreen(await restartApp(device), 'Tabs', { screen: 'Logbook' });
+
+    expect(await screen.findByText('Downloading your logbook')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
   });
 
   it('says so when rendering fails', async () => {
