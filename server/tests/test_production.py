@@ -11,6 +11,7 @@ import pytest
 import requests
 from sqlalchemy import select, text
 
+from clearwell.api.route import DEFAULT_MAX_BODY_BYTES
 from clearwell.clock import SystemClock
 from clearwell.database import db
 from clearwell.mail.models import QueuedMail
@@ -72,6 +73,13 @@ def test_rate_limit_holds_across_processes(environment, base_url):
         responses = run_concurrently(*[partial(request_code, url) for url in [base_url, second_url] * 3])
 
     assert sorted(response.status_code for response in responses) == [200] + [429] * 5
+
+
+def test_oversized_chunked_body_gives_413(base_url):
+    chunks = iter([b'{"refreshToken": "a"}', b" " * DEFAULT_MAX_BODY_BYTES])
+    headers = {"Content-Type": "application/json", "Connection": "close"}
+
+    assert requests.post(f"{base_url}/auth/signout", chunks, headers=headers).status_code == 413
 
 
 def test_code_that_the_worker_mails_signs_in(environment, base_url, smtp_server):

@@ -99,8 +99,11 @@ def _read_input(name: str, path_values: dict[str, str]) -> object:
 
 
 def _read_json_body() -> object:
+    request.get_data()
+    # A chunked body is cut off at the limit, and only a read past the limit raises 413.
+    request.stream.read(1)
     try:
-        return request.get_json(cache=False)
+        return request.get_json()
     except RecursionError:
         raise ApiError(400, "invalid_request", "body: JSON is nested too deeply") from None
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Any, get_args
 
-from pydantic import AfterValidator, Field, StrictFloat, StrictInt, WithJsonSchema
+from pydantic import AfterValidator, BeforeValidator, Field, StrictFloat, StrictInt, WithJsonSchema
 
 from clearwell.api.schema import StorableText
 from clearwell.records.types import Bound, ParameterId
@@ -30,11 +30,18 @@ def _check_unique(items: list[Any]) -> list[Any]:
     return items
 
 
+def _check_bound_count(bounds: object) -> object:
+    """Pydantic's `max_length` applies only after it has built an error for every invalid entry."""
+    if isinstance(bounds, dict) and len(bounds) > len(get_args(ParameterId)):
+        raise ValueError("expected at most one bound for each parameter")
+    return bounds
+
+
 UniqueItems = AfterValidator(_check_unique)
 
 Bounds = Annotated[
     dict[ParameterId, Bound],
-    Field(max_length=len(get_args(ParameterId))),
+    BeforeValidator(_check_bound_count),
     WithJsonSchema(
         {
             "type": "object",

@@ -2,7 +2,9 @@ import math
 from uuid import uuid4
 
 import pytest
+from pydantic import ValidationError
 
+from clearwell.records.schemas import ReadingInput
 from tests.support.client import list_outcomes
 from tests.support.records import (
     build_addition,
@@ -122,3 +124,12 @@ def test_push_of_more_than_500_changes_is_refused(owner_client, property_id):
     payload = {"propertyId": property_id, "changes": [{"changeId": str(uuid4())}] * 501}
 
     assert "at most 500 items" in owner_client.post("/sync/push", json=payload).json["message"]
+
+
+def test_oversized_bounds_are_refused_without_validating_each_entry(pool):
+    reading = build_reading(pool, bounds={str(index): None for index in range(1000)})
+
+    with pytest.raises(ValidationError) as failure:
+        ReadingInput.model_validate(reading)
+
+    assert failure.value.error_count() == 1
