@@ -82,7 +82,7 @@ export function ChlorineToLevelCard({ poolId, levelPpm }: ChlorineToLevelCardPro
       {dose && (
         <Button
           label="Change strength"
-          variant="tonal"
+          variant="text"
           size="small"
           onPress={() => strengthSheet.open(dose)}
         />

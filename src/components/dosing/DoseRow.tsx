@@ -5,21 +5,20 @@ import { Text } from '../Text';
 
 interface DoseRowProps {
   amount: string;
-  /** "in 20,000 gal": a mistyped volume is then visible beside every dose. */
+  /** "For 20,000 gal": a mistyped volume is then visible beside every dose. */
   volume: string;
-  isMinimum?: boolean;
   /** A name, or the control that selects the product. */
   product: ReactNode;
   action?: ReactNode;
 }
 
 /** The amount and product of a dose, with the action beside them, or below them where that does not fit. */
-export function DoseRow({ amount, volume, isMinimum, product, action }: DoseRowProps): ReactElement {
+export function DoseRow({ amount, volume, product, action }: DoseRowProps): ReactElement {
   return (
     <Row gap="sm" justify="space-between" wrap>
       <Column gap="none" align="flex-start" style={styles.dose}>
         <Text variant="caption" color="textMuted">
-          {isMinimum ? `${volume}, at least` : volume}
+          {volume}
         </Text>
         <Text variant="screenTitle">{amount}</Text>
         {typeof product === 'string' ? (

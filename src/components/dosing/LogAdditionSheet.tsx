@@ -20,7 +20,7 @@ import { SaveFailedNotice } from '../readings/SaveFailedNotice';
 import { Sheet } from '../Sheet';
 import { Column } from '../Stack';
 import { Text } from '../Text';
-import { AdditionInitialsField } from './AdditionInitialsField';
+import { InitialsField } from '../InitialsField';
 import { WaitNotice } from './WaitNotice';
 
 /** The dose as it was shown when the sheet opened. A later recalculation does not change it. */
@@ -91,7 +91,7 @@ function LogAdditionForm({
         </Column>
       </Card>
       <WaitNotice wait={wait} units={units} />
-      <AdditionInitialsField
+      <InitialsField
         value={initials}
         isValidated={isSubmitted}
         hint="It goes in the logbook with the current time, and later doses count it."

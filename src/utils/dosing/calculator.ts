@@ -28,8 +28,8 @@ export interface AdjustmentRequest {
 }
 
 export type Adjustment =
-  | { kind: 'dose'; dose: Dose; isMinimum: boolean }
-  | { kind: 'dilution'; dilution: Dilution; isMinimum: boolean }
+  | { kind: 'dose'; dose: Dose; startsFromBound: boolean }
+  | { kind: 'dilution'; dilution: Dilution; startsFromBound: boolean }
   | { kind: 'wrongDirection'; requiredDirection: Direction }
   | { kind: 'refused'; reason: DoseRefusal }
   | { kind: 'missingCurrent' | 'atTarget' | 'inexactValue' | 'unsafeTarget' | 'fillWaterTooHigh' };
@@ -55,8 +55,10 @@ function calculatePhAdjustment(
       );
 }
 
-function createDoseAdjustment(dose: Dose | DoseRefusal, isMinimum: boolean): Adjustment {
-  return typeof dose === 'string' ? { kind: 'refused', reason: dose } : { kind: 'dose', dose, isMinimum };
+function createDoseAdjustment(dose: Dose | DoseRefusal, startsFromBound: boolean): Adjustment {
+  return typeof dose === 'string'
+    ? { kind: 'refused', reason: dose }
+    : { kind: 'dose', dose, startsFromBound };
 }
 
 /** Returns what takes one value from its estimate to `request.target`, or the guard that prevents it. */
@@ -84,10 +86,10 @@ export function calculateAdjustment(
   if (isWrongDirection(productId ? PRODUCTS[productId].direction : 'lower', current, target)) {
     return { kind: 'wrongDirection', requiredDirection };
   }
-  const isMinimum = bound !== undefined;
+  const startsFromBound = bound !== undefined;
   if (!productId) {
     const dilution = calculateDilution(parameterId, { currentPpm: current, targetPpm: target }, fillWater);
-    return dilution ? { kind: 'dilution', dilution, isMinimum } : { kind: 'fillWaterTooHigh' };
+    return dilution ? { kind: 'dilution', dilution, startsFromBound } : { kind: 'fillWaterTooHigh' };
   }
   const state = { bounds: estimate.bounds, water: { ...estimate.water, [parameterId]: current } };
   if (parameterId === 'ph') {
@@ -95,6 +97,6 @@ export function calculateAdjustment(
   }
   return createDoseAdjustment(
     calculateSafeDose(context, state, { productId, requiredPpm: Math.abs(target - current) }),
-    isMinimum,
+    startsFromBound,
   );
 }

@@ -16,6 +16,9 @@ import type { Wait } from './waits';
 /** A whole change of more than this many ceilings is probably a typing error, and must be confirmed. */
 export const CONFIRMATION_CEILING_MULTIPLE = 5;
 
+export const BOUNDED_START_NOTE =
+  'The test was beyond the kit’s range, so this may not be enough. Retest before more.';
+
 const CHANGE_LABELS: Partial<Record<ParameterId, string>> = {
   fc: 'chlorine',
   ta: 'alkalinity',
@@ -109,7 +112,7 @@ export function describeLargeDose(ceilingMultiple: number, { pool, units }: Dosi
     maxDecimals: ceilingMultiple < 10 ? 1 : 0,
     hasGrouping: true,
   });
-  return `This takes ${multiple} times the usual limit for one addition. Check the test result, and that the volume is ${formatVolume(pool.volumeGallons, units)}.`;
+  return `The whole change takes ${multiple} times the usual limit for one addition. Check the test result, and that the volume is ${formatVolume(pool.volumeGallons, units)}.`;
 }
 
 export function formatEpochTime(epochMs: number, timeContext: TimeContext): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
-import { AdditionInitialsField } from '../../components/dosing/AdditionInitialsField';
+import { InitialsField } from '../../components/InitialsField';
 import { AmountField } from '../../components/dosing/AmountField';
 import { ProductSelect } from '../../components/dosing/ProductSelect';
 import { StrengthField } from '../../components/dosing/StrengthField';
@@ -70,7 +70,7 @@ export function AdditionForm({ title, ...subject }: AdditionFormSubject & { titl
           onChange={(strength) => setValues({ strength })}
         />
       )}
-      <AdditionInitialsField
+      <InitialsField
         value={values.initials}
         isValidated={isSubmitted}
         onChange={(initials) => setValues({ initials })}

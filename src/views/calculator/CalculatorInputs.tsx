@@ -9,7 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Row } from '../../components/Stack';
 import type { CalculatorField } from '../../utils/dosing/calculatorFields';
 import { requiresPhModel } from '../../utils/dosing/safeDose';
-import { PARAMETERS } from '../../utils/records/parameters';
+import { getInlineLabel, PARAMETERS } from '../../utils/records/parameters';
 import type { ParameterId } from '../../utils/records/types';
 import { getUnitLabel } from '../../utils/units/parameterUnits';
 import { getVolumeUnitLabel } from '../../utils/units/volume';
@@ -68,23 +68,17 @@ function ValueTile({
 }
 
 function BalanceTiles({ form }: { form: CalculatorForm }): ReactElement {
-  const { balanceParameterIds: parameterIds } = form;
-  const rows = [parameterIds.slice(0, 2), parameterIds.slice(2)].filter((row) => row.length > 0);
   return (
-    <>
-      {rows.map((row) => (
-        <Row key={row[0]} gap="sm">
-          {row.map((parameterId) => (
-            <ValueTile
-              key={parameterId}
-              form={form}
-              parameterId={parameterId}
-              label={PARAMETERS[parameterId].label}
-            />
-          ))}
-        </Row>
+    <Row gap="sm">
+      {form.balanceParameterIds.map((parameterId) => (
+        <ValueTile
+          key={parameterId}
+          form={form}
+          parameterId={parameterId}
+          label={`Current ${getInlineLabel(parameterId)}`}
+        />
       ))}
-    </>
+    </Row>
   );
 }
 

@@ -26,9 +26,11 @@ export function DoseDetails({ dose, cautions, form }: DoseDetailsProps): ReactEl
   const timeContext = useTimeContext();
   const limitText = describeLimit(dose, context);
   const hasPhEstimate = affectsPh(productId) && dose.waterAfter.ph != null;
+  const isAcidCycle = parameterId === 'ta' && form.direction === 'lower' && dose.limit !== null;
   const notes = [
     `Follow the label. Run the pump, then retest after ${formatDuration(PRODUCTS[productId].retestHours * 60)}.`,
     getHandlingNote(productId),
+    isAcidCycle && 'Aerate between parts: that raises pH again and leaves alkalinity lower.',
     ...(hasPhEstimate
       ? describeCarriedValues(measurements, [parameterId, ...balanceParameterIds], units, timeContext)
       : []),

@@ -6,6 +6,7 @@ import { convertToDisplayAmount } from '../../utils/chemistry/formatAmount';
 import { formatProductName, PRODUCTS } from '../../utils/chemistry/products';
 import type { Adjustment } from '../../utils/dosing/calculator';
 import {
+  BOUNDED_START_NOTE,
   describeChanges,
   describeResultingBalance,
   formatDrainPercent,
@@ -22,20 +23,21 @@ interface HeroResultProps {
   precondition: string | null;
 }
 
-function describeResult({ adjustment, form, waterLabel }: HeroResultProps): {
+interface ResultText {
   caption: string;
   value: string;
   unit: string;
   name: string;
   badges: string[];
   isPartial: boolean;
-} {
+}
+
+function describeResult({ adjustment, form, waterLabel }: HeroResultProps): ResultText {
   const { units, pool } = form.context;
-  const minimum = adjustment.isMinimum ? ', at least' : '';
   if (adjustment.kind === 'dilution') {
     const { dilution } = adjustment;
     return {
-      caption: `Replace in ${waterLabel}${minimum}`,
+      caption: `Replace in ${waterLabel}`,
       value: formatDrainPercent(dilution),
       unit: 'of the water',
       name: `Drain and refill ${formatVolume(pool.volumeGallons * dilution.fraction, units)}`,
@@ -46,7 +48,7 @@ function describeResult({ adjustment, form, waterLabel }: HeroResultProps): {
   const { dose } = adjustment;
   const { text, displayUnit } = convertToDisplayAmount(dose.amount, PRODUCTS[dose.productId].unit, units);
   return {
-    caption: `Add to ${waterLabel}${minimum}`,
+    caption: `Add to ${waterLabel}`,
     value: text,
     unit: displayUnit.label,
     name: formatProductName(dose.productId, dose.strengthPercent),
@@ -57,9 +59,11 @@ function describeResult({ adjustment, form, waterLabel }: HeroResultProps): {
 
 export function HeroResult(props: HeroResultProps): ReactElement {
   const { caption, value, unit, name, badges, isPartial } = describeResult(props);
-  const warnings = [props.precondition, isPartial && 'This is the first part. Retest before more.'].filter(
-    Boolean,
-  );
+  const partialNote = isPartial && 'This is the first part. Retest before more.';
+  const warnings = [
+    props.precondition,
+    props.adjustment.startsFromBound ? BOUNDED_START_NOTE : partialNote,
+  ].filter(Boolean);
   return (
     <Column gap="sm">
       <Column gap="none">

@@ -46,7 +46,7 @@ export interface CalculatorForm extends Selection {
   /** Includes the typed values. */
   context: DosingContext;
   estimate: WaterEstimate;
-  /** The other values that the pH model uses for this product. */
+  /** The two other values that matter most to the pH model, for a product that moves pH. */
   balanceParameterIds: ParameterId[];
   getField: (parameterId: ParameterId) => CalculatorField;
   setValueText: (parameterId: ParameterId, text: string) => void;
@@ -114,7 +114,9 @@ export function useCalculatorForm(water: CalculatorWater): CalculatorForm {
     water.poolContext ? 'Your range' : 'Typical',
   );
   const balanceParameterIds =
-    productId && affectsPh(productId) ? PH_MODEL_PARAMETER_IDS.filter((id) => id !== parameterId) : [];
+    productId && affectsPh(productId)
+      ? PH_MODEL_PARAMETER_IDS.filter((id) => id !== parameterId).slice(0, 2)
+      : [];
   const hasInvalidField = [target, water.volume, ...[parameterId, ...balanceParameterIds].map(getField)].some(
     (field) => field?.error,
   );

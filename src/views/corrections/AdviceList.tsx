@@ -6,8 +6,7 @@ import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { describeAdvice } from '../../utils/dosing/plan/describeAdvice';
-import { PARAMETERS } from '../../utils/records/parameters';
+import { describeAdvice, describeAdviceTitle } from '../../utils/dosing/plan/describeAdvice';
 import type { EditablePlan } from './usePlan';
 
 /** The out-of-target values that have no step, each with the reason. */
@@ -24,7 +23,7 @@ export function AdviceList({ editablePlan }: { editablePlan: EditablePlan }): Re
         return (
           <Card key={parameterId}>
             <Column gap="none">
-              <Text variant="bodyStrong">{PARAMETERS[parameterId].label}</Text>
+              <Text variant="bodyStrong">{describeAdviceTitle(advice, context)}</Text>
               <Text variant="secondary" color="textMuted">
                 {describeAdvice(advice, context, timeContext)}
               </Text>

@@ -4,7 +4,7 @@ import { LargeDoseConfirmation } from '../../components/dosing/LargeDoseConfirma
 import { ProductSelect } from '../../components/dosing/ProductSelect';
 import { formatProductName } from '../../utils/chemistry/products';
 import { formatProductAmount } from '../../utils/dosing/describeDose';
-import { isMinimumStep, requiresConfirmation } from '../../utils/dosing/plan/describeStep';
+import { requiresConfirmation } from '../../utils/dosing/plan/describeStep';
 import type { DoseStep, PlanStep } from '../../utils/dosing/plan/types';
 import { isSuitableProduct, PURPOSES } from '../../utils/dosing/purposes';
 import { formatVolume } from '../../utils/units/volume';
@@ -36,7 +36,6 @@ export function DoseStepContent({
       <DoseRow
         amount={formatProductAmount(dose, context.units)}
         volume={`For ${formatVolume(context.pool.volumeGallons, context.units)}`}
-        isMinimum={isMinimumStep(step, context)}
         action={logButton}
         product={
           purpose && productIds.length > 1 ? (

@@ -7,6 +7,8 @@ import { SPACING } from '../../components/theme/tokens';
 import { summarizePlan } from '../../utils/dosing/plan/planSummary';
 import type { EditablePlan } from './usePlan';
 
+const MAX_COLUMNS_IN_ROW = 4;
+
 function describeOutcome(plannedCount: number, loggedCount: number): string {
   if (plannedCount === 0) {
     return 'Expected once it has mixed';
@@ -31,7 +33,7 @@ export function PlanHero({
       <Text role="heading" variant="bodyStrong" color="onHero">
         {describeOutcome(plan.steps.length, loggedCount)}
       </Text>
-      <Row gap="none" align="flex-start" wrap style={styles.columns}>
+      <Row gap="sm" align="flex-start" wrap>
         {columns.map(({ label, before, after }) => (
           <Column
             key={label}
@@ -39,7 +41,7 @@ export function PlanHero({
             role="group"
             aria-label={`${label} ${after ?? 'unknown'}, from ${before}`}
             gap="none"
-            style={styles.column}
+            style={columns.length > MAX_COLUMNS_IN_ROW ? styles.gridColumn : styles.column}
           >
             <Text variant="caption" color="onHeroMuted">
               {label}
@@ -59,6 +61,6 @@ export function PlanHero({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  columns: { rowGap: SPACING.sm },
-  column: { minWidth: '25%', paddingRight: SPACING.xs },
+  column: { flexGrow: 1, minWidth: '19%' },
+  gridColumn: { minWidth: '30%' },
 });

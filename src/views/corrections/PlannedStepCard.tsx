@@ -6,7 +6,7 @@ import { FillWaterFields } from '../../components/dosing/FillWaterFields';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { describeChanges, formatDrainPercent } from '../../utils/dosing/describeDose';
-import { describeStepNotes, describeStepTitle, isMinimumStep } from '../../utils/dosing/plan/describeStep';
+import { describeStepNotes, describeStepTitle } from '../../utils/dosing/plan/describeStep';
 import type { PlanStep } from '../../utils/dosing/plan/types';
 import { formatVolume } from '../../utils/units/volume';
 import { DoseStepContent } from './DoseStepContent';
@@ -43,7 +43,6 @@ function StepContent({ step, stepNumber, editablePlan, logButton }: PlannedStepC
     <DoseRow
       amount={formatVolume(volumeGallons * step.dilution.fraction, context.units)}
       volume={`${formatDrainPercent(step.dilution)} of ${formatVolume(volumeGallons, context.units)}`}
-      isMinimum={isMinimumStep(step, context)}
       product="Drain and refill"
     />
   );

@@ -194,6 +194,15 @@ describe('chlorine', () => {
     ).toEqual([]);
   });
 
+  it('adds no stabilizer during a contamination incident', () => {
+    const plan = buildPlan(
+      { fc: 1, cya: 15 },
+      { hasActiveIncident: true, productChoices: { raiseFc: 'dichlor' } },
+    );
+
+    expect(listStepProducts(plan)).toEqual(['liquidChlorine']);
+  });
+
   it('has no chlorine or stabilizer step in a bromine pool', () => {
     const plan = buildPlan({ fc: 0, cc: 1, cya: 0, bromine: 1 }, { pool: { sanitizer: 'bromine' } });
 

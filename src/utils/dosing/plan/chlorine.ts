@@ -1,5 +1,5 @@
 import type { ProductId } from '../../records/types';
-import { addsStabilizer, getChosenProduct, isSuitableProduct } from '../purposes';
+import { addsStabilizer, getChosenProduct } from '../purposes';
 import type { DoseRequest } from '../safeDose';
 import { PRODUCTS } from '../../chemistry/products';
 import { isAddedAfter } from '../waterEstimate';
@@ -12,6 +12,7 @@ import {
   getValueStatus,
   hasStep,
   isRemoved,
+  isStabilizerAllowed,
 } from './draft';
 import type { PlanDraft, SubstitutionReason } from './types';
 
@@ -25,7 +26,7 @@ function findSubstitutionReason(
   next: PlanDraft,
   productId: ProductId,
 ): SubstitutionReason | null {
-  if (!isSuitableProduct(draft.context.pool, productId)) {
+  if (addsStabilizer(productId) && !isStabilizerAllowed(draft)) {
     return 'noStabilizer';
   }
   if (addsStabilizer(productId) && (getValueStatus(next, 'cya') === 'high' || draft.bounds.cya === 'above')) {

@@ -1,5 +1,7 @@
+import { PARAMETERS } from '../../records/parameters';
 import type { ParameterId } from '../../records/types';
 import type { TimeContext } from '../../time/formatTime';
+import { formatValueWithUnit } from '../../units/parameterUnits';
 import { describePendingRetest, REFUSAL_MESSAGES } from '../describeDose';
 import { MAX_BREAKPOINT_PPM } from './chlorine';
 import { BREAKPOINT_RETEST_HOURS } from './schedule';
@@ -13,7 +15,7 @@ const MESSAGES: Record<AdviceReason, string> = {
   fillWaterTooHigh:
     'Your fill water is above the target too, so replacing water can’t reach it. Use softer water, or raise the target.',
   wouldScale: 'Adding calcium now would form scale. Lower pH or alkalinity first.',
-  noStabilizer: 'Stabilizer only helps chlorine in sunlight, so none is suggested here.',
+  noStabilizer: 'Stabilizer slows chlorine, so none is suggested indoors, in a spa or during an incident.',
   afterDilution: 'Replace the water first, then retest.',
   chlorineWillFall: 'Sunlight and use bring it down. Turn the feeder down, and wait if you can.',
   chlorineWasRaised: 'It was raised on purpose. Let it work, and retest before you lower it.',
@@ -50,6 +52,15 @@ const EQUIPMENT_MESSAGES: Partial<Record<ParameterId, Partial<Record<AdviceReaso
   tds: { remainsLow: 'Low TDS needs no product. It rises with use.' },
   batherCount: { remainsHigh: 'Limit entry, and test more often while it is busy.' },
 };
+
+/** Returns "Temperature, tested at 90 °F". */
+export function describeAdviceTitle({ parameterId }: Advice, { measurements, units }: PlanContext): string {
+  const { label } = PARAMETERS[parameterId];
+  const measurement = measurements[parameterId];
+  return measurement
+    ? `${label}, tested at ${formatValueWithUnit(parameterId, measurement.value, units, measurement.bound)}`
+    : label;
+}
 
 export function describeAdvice(
   { parameterId, reason, wait }: Advice,

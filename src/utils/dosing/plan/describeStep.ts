@@ -4,6 +4,7 @@ import type { ParameterId } from '../../records/types';
 import { formatDuration } from '../../time/formatTime';
 import { formatValue } from '../../units/parameterUnits';
 import {
+  BOUNDED_START_NOTE,
   CONFIRMATION_CEILING_MULTIPLE,
   describeDilution,
   describeLimit,
@@ -16,7 +17,7 @@ import { getRetestHours } from './schedule';
 import type { DoseStep, PlanContext, PlanStep, SubstitutionReason } from './types';
 
 const SUBSTITUTION_REASONS: Record<SubstitutionReason, string> = {
-  noStabilizer: 'it adds stabilizer, which spas and indoor pools shouldn’t have',
+  noStabilizer: 'it adds stabilizer, which has no use indoors, in a spa or during an incident',
   cyaAboveMax: 'it would leave stabilizer above your range',
   chAboveMax: 'it would leave calcium above your range',
   phOutOfRange: 'it would move pH too far',
@@ -90,7 +91,7 @@ function describeDoseReasons(step: DoseStep, context: PlanContext): (string | fa
 }
 
 /** True if the step starts from a value that was beyond the kit's range. */
-export function isMinimumStep(step: PlanStep, { measurements }: PlanContext): boolean {
+function startsFromBound(step: PlanStep, { measurements }: PlanContext): boolean {
   if (step.kind === 'aeration' || (step.kind === 'dose' && step.isAmountChosen)) {
     return false;
   }
@@ -106,9 +107,7 @@ export function describeStepNotes(step: PlanStep, context: PlanContext): string[
   }
   const notes =
     step.kind === 'dose' ? describeDoseReasons(step, context) : [describeDilution(step.dilution, context)];
-  const boundNote =
-    isMinimumStep(step, context) &&
-    'The test was beyond the kit’s range, so more may be needed. Retest afterwards.';
+  const boundNote = startsFromBound(step, context) && BOUNDED_START_NOTE;
   return [boundNote, ...notes].filter((note) => typeof note === 'string');
 }
 

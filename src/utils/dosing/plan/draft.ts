@@ -3,7 +3,7 @@ import { PRODUCTS } from '../../chemistry/products';
 import type { ParameterId, ProductId } from '../../records/types';
 import { getTargetStatus, type TargetStatus } from '../../targets/targetStatus';
 import { DAY_MS } from '../../time/localTime';
-import { PURPOSES } from '../purposes';
+import { allowsStabilizer, PURPOSES } from '../purposes';
 import { calculateSafeDose, type DoseRequest } from '../safeDose';
 import type { Purpose } from '../types';
 import { findPendingRetest, findRunningWait, type Wait } from '../waits';
@@ -52,6 +52,11 @@ export function getGapToIdeal({ context, water }: PlanDraft, parameterId: Parame
 
 export function isRemoved({ context }: PlanDraft, stepId: StepId): boolean {
   return context.edits.removedStepIds.includes(stepId);
+}
+
+/** A contamination response needs chlorine that stabilizer does not slow. */
+export function isStabilizerAllowed({ context }: PlanDraft): boolean {
+  return allowsStabilizer(context.pool) && !context.hasActiveIncident;
 }
 
 export function hasStep({ steps }: PlanDraft, stepId: StepId): boolean {

@@ -8,7 +8,7 @@ import type { PlanDraft } from './types';
 
 const CYCLE_AERATION_PH = 7.6;
 /** Closer than this to the lowest safe pH, too little acid fits, and the cycle starts with aeration. */
-const MIN_PH_HEADROOM = 0.1;
+const MIN_PH_HEADROOM = 0.08;
 const MAX_CYCLE_COUNT = 30;
 
 function getAerationPh({ context: { ranges } }: PlanDraft): number {
@@ -37,7 +37,7 @@ export function planHighAlkalinity(draft: PlanDraft): PlanDraft {
   const { ranges, productChoices } = draft.context;
   const aerationPh = getAerationPh(draft);
   const { ph } = draft.water;
-  if (ph != null && ph < getSafePhRange(ranges).min + MIN_PH_HEADROOM - Number.EPSILON * ph) {
+  if (ph != null && ph < getSafePhRange(ranges).min + MIN_PH_HEADROOM) {
     return appendAeration(draft, aerationPh);
   }
   const productId = getChosenProduct(productChoices, 'lowerTa');

@@ -2,7 +2,7 @@ import { calculateLsi } from '../../chemistry/lsi';
 import { ASSUMED_VALUES } from '../../chemistry/carbonateSystem';
 import type { ParameterId } from '../../records/types';
 import { calculateDilution, type Dilution, diluteWater, getFillPpm } from '../drainAndRefill';
-import { allowsStabilizer, getChosenProduct, PURPOSES } from '../purposes';
+import { getChosenProduct, PURPOSES } from '../purposes';
 import { planChlorine } from './chlorine';
 import {
   appendAdvice,
@@ -13,6 +13,7 @@ import {
   getStatus,
   hasStep,
   isRemoved,
+  isStabilizerAllowed,
 } from './draft';
 import type { PlanDraft } from './types';
 
@@ -81,7 +82,7 @@ export function planCalcium(draft: PlanDraft): PlanDraft {
 }
 
 export function planStabilizer(draft: PlanDraft): PlanDraft {
-  if (allowsStabilizer(draft.context.pool)) {
+  if (isStabilizerAllowed(draft)) {
     return appendMineral(draft, 'raiseCya');
   }
   return getStatus(draft, 'cya') === 'low'

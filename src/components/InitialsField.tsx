@@ -1,23 +1,21 @@
-import type { ReactElement } from 'react';
-import { areInitialsValid } from '../../utils/readings/initials';
-import { TextField } from '../TextField';
+import type { ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
+import { areInitialsValid } from '../utils/readings/initials';
+import { TextField } from './TextField';
 
-interface AdditionInitialsFieldProps {
+interface InitialsFieldProps {
   value: string;
   /** The error appears only after the first attempt to save. */
   isValidated: boolean;
   hint?: string;
+  ref?: Ref<TextInput>;
   onChange: (text: string) => void;
 }
 
-export function AdditionInitialsField({
-  value,
-  isValidated,
-  hint,
-  onChange,
-}: AdditionInitialsFieldProps): ReactElement {
+export function InitialsField({ value, isValidated, hint, ref, onChange }: InitialsFieldProps): ReactElement {
   return (
     <TextField
+      ref={ref}
       label="Initials"
       value={value}
       hint={hint}
