@@ -13,7 +13,7 @@ function createStamps(at = new Date().toISOString()) {
 }
 
 /** An account that a test drives through the API, to set up what the test is not about. */
-export class Account {
+class Account {
   constructor(
     readonly email: string,
     readonly userId: string,
