@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { saveAddition } from '../../../src/store/records/eventThunks';
 import { savePool } from '../../../src/store/records/poolThunks';
 import { parseReadingsCsv } from '../../../src/utils/csv/parseReadingsCsv';
+import { buildAddition } from '../../support/builders';
 import { createStoreWithPool, type PoolDevice, restartApp } from '../../support/createSignedInStore';
 import { renderScreen } from '../../support/renderApp';
 import { selectOption } from '../../support/selectOption';
@@ -17,6 +19,12 @@ async function exportFile({ platform }: PoolDevice, expectedCount: string) {
   await waitFor(() => expect(platform.sharing.sharedFiles).toHaveLength(1));
   const { fileName, text } = platform.sharing.writtenFiles[0]!;
   return { fileName, text, rows: parseReadingsCsv(text, { units: 'us' }).rows };
+}
+
+function chooseLastDay(day: string) {
+  fireEvent.press(screen.getByRole('radio', { name: 'Custom' }));
+  fireEvent.press(screen.getByRole('button', { name: /^To: / }));
+  fireEvent(screen.getByLabelText('Date picker'), 'confirm', Date.parse(day));
 }
 
 async function addSpa(device: PoolDevice, name: string) {
@@ -59,11 +67,26 @@ it('includes both ends of a custom span', async () => {
   const device = await createStoreWithPool({ readings: READINGS });
   await renderScreen(device, 'CsvExport', {});
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Custom' }));
-  fireEvent.press(screen.getByRole('button', { name: /^To: / }));
-  fireEvent(screen.getByLabelText('Date picker'), 'confirm', Date.parse('2025-07-07T00:00:00Z'));
+  chooseLastDay('2025-07-07');
 
   expect((await exportFile(device, '1 reading')).rows).toMatchObject([{ ph: 7.2 }]);
+});
+
+it('includes an addition of the month after the span with its reading', async () => {
+  const device = await createStoreWithPool({ readings: [{ takenAt: '2027-01-31T23:50:00.000Z', ph: 7.9 }] });
+  const addition = {
+    poolId: device.pool.id,
+    readingId: device.readings[0]!.id,
+    addedAt: '2027-02-01T00:10:00.000Z',
+  };
+  await device.store.dispatch(saveAddition({ ...buildAddition(addition), id: undefined }));
+  await renderScreen(device, 'CsvExport', {});
+
+  chooseLastDay('2027-01-31');
+
+  expect((await exportFile(device, '1 reading')).text).toContain(
+    '26 fl oz muriatic acid (2027-02-01 00:10, JM)',
+  );
 });
 
 it('includes a reading that arrives while the screen is open', async () => {
