@@ -1,13 +1,13 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
+import { InitialsField } from '../../components/InitialsField';
 import { ListGroup } from '../../components/ListGroup';
 import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
 import { ReadErrorState } from '../../components/logbook/ReadErrorState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectInitials } from '../../store/preferences/selectors';
 import type { CsvFile } from '../../store/transfer/importThunks';
@@ -112,15 +112,12 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
           <SourcePoolQuestion preview={preview} poolName={pool.name} onChange={changeAnswers} />
           <FormatQuestions table={table} preview={preview} answers={answers} onChange={changeAnswers} />
           {missingInitialsCount > 0 && (
-            <TextField
+            <InitialsField
               ref={initialsRef}
-              label="Initials"
               hint={`For ${formatCount(missingInitialsCount, 'row')} without initials`}
               value={initials}
-              error={isSubmitted && isInitialsInvalid ? 'Enter initials, 1 to 4 letters' : null}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              onChangeText={setInitials}
+              isValidated={isSubmitted}
+              onChange={setInitials}
             />
           )}
           <InvalidRows errors={preview.rowErrors} />
