@@ -1,5 +1,5 @@
 import type { ParameterId, ProductId } from '../records/types';
-import { type Direction, PRODUCTS } from './products';
+import { type Direction, PRODUCT_IDS, PRODUCTS } from './products';
 
 const REFERENCE_VOLUME_GALLONS = 10_000;
 /** Hydrochloric acid is denser than water by this many g/mL per percent of HCl. */
@@ -35,14 +35,23 @@ export function calculateAmountPerPpm({ productId, volumeGallons, strengthPercen
   );
 }
 
+type ChangeEntries = [ParameterId, number][];
+
+function listChangesPerPpm(productId: ProductId): ChangeEntries {
+  const { parameterId, direction, sideEffects } = PRODUCTS[productId];
+  return [[parameterId, direction === 'raise' ? 1 : -1], ...(Object.entries(sideEffects) as ChangeEntries)];
+}
+
+/** The signed changes of each product per 1 ppm of absolute main change, the main one first. */
+export const CHANGES_PER_PPM = Object.fromEntries(
+  PRODUCT_IDS.map((productId) => [productId, listChangesPerPpm(productId)]),
+) as Record<ProductId, ChangeEntries>;
+
 /** Returns the main change and the side effects of a dose whose absolute main change is `changePpm`. */
 export function calculateChanges(productId: ProductId, changePpm: number): ConcentrationChanges {
-  const { parameterId, direction, sideEffects } = PRODUCTS[productId];
-  const changes: ConcentrationChanges = { [parameterId]: direction === 'raise' ? changePpm : -changePpm };
-  for (const [sideParameterId, coefficient] of Object.entries(sideEffects)) {
-    changes[sideParameterId as ParameterId] = coefficient * changePpm;
-  }
-  return changes;
+  return Object.fromEntries(
+    CHANGES_PER_PPM[productId].map(([parameterId, coefficient]) => [parameterId, coefficient * changePpm]),
+  );
 }
 
 export function isWrongDirection(direction: Direction, current: number, target: number): boolean {

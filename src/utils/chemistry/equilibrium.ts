@@ -34,8 +34,8 @@ function getTotalsPerPpm(productId: ProductId): SystemTotals {
 
 /** False for hypochlorites, calcium chloride and salt, which the model treats as pH-neutral. */
 export function affectsPh(productId: ProductId): boolean {
-  const { alkalinity, cyanurate } = getTotalsPerPpm(productId);
-  return alkalinity !== 0 || cyanurate !== 0;
+  const { parameterId, sideEffects } = PRODUCTS[productId];
+  return parameterId === 'ta' || parameterId === 'cya' || sideEffects.ta !== undefined;
 }
 
 /** Returns the base that 1 ppm of the product releases at `ph`. It is negative if the product lowers pH. */
@@ -80,14 +80,22 @@ export function predictPh(water: Water, productId: ProductId, changePpm: number)
   });
 }
 
-/** Applies `changes` to the measured values. A value that was not measured stays unknown. */
+/** Returns the value of `parameterId` after `change`. A value that was not measured stays as it is. */
+export function getChangedValue(
+  water: Water,
+  parameterId: ParameterId,
+  change: number,
+): number | null | undefined {
+  const value = water[parameterId];
+  return value == null || (parameterId === 'tds' && !hasMeasuredTds(water))
+    ? value
+    : Math.max(0, value + change);
+}
+
 export function applyChanges(water: Water, changes: ConcentrationChanges): Water {
   const result = { ...water };
   for (const [parameterId, change] of Object.entries(changes) as [ParameterId, number][]) {
-    const value = water[parameterId];
-    if (value != null && (parameterId !== 'tds' || hasMeasuredTds(water))) {
-      result[parameterId] = Math.max(0, value + change);
-    }
+    result[parameterId] = getChangedValue(water, parameterId, change);
   }
   return result;
 }

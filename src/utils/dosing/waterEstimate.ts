@@ -1,5 +1,5 @@
-import { calculateAmountPerPpm, calculateChanges } from '../chemistry/dose';
-import { affectsPh, applyChanges, predictPh } from '../chemistry/equilibrium';
+import { calculateAmountPerPpm, CHANGES_PER_PPM } from '../chemistry/dose';
+import { affectsPh, getChangedValue, predictPh } from '../chemistry/equilibrium';
 import type { Water } from '../chemistry/water';
 import { PARAMETER_IDS, PARAMETERS } from '../records/parameters';
 import type { Addition, Bounds, LatestValue, ParameterId, Reading } from '../records/types';
@@ -90,10 +90,8 @@ export function estimateWater({
   additions,
   pool,
 }: Pick<DosingContext, 'measurements' | 'additions' | 'pool'>): WaterEstimate {
-  const measured = getMeasuredWater(measurements);
-  const { bounds } = measured;
+  const { water, bounds } = getMeasuredWater(measurements);
   const countedAdditions: WaterEstimate['countedAdditions'] = {};
-  let { water } = measured;
 
   function countAddition(addition: Addition, parameterId: ParameterId): boolean {
     const measurement = measurements[parameterId];
@@ -104,16 +102,17 @@ export function estimateWater({
     return isCounted;
   }
 
+  // `water` is updated in place, because a rarely tested value can have hundreds of later additions.
   for (const addition of additions) {
+    const { productId } = addition;
     const changePpm = calculateAdditionPpm(addition, pool.volumeGallons);
-    if (affectsPh(addition.productId) && countAddition(addition, 'ph')) {
-      water = { ...water, ph: predictPh(getPhModelWater({ water, bounds }), addition.productId, changePpm) };
+    if (affectsPh(productId) && countAddition(addition, 'ph')) {
+      water.ph = predictPh(getPhModelWater({ water, bounds }), productId, changePpm);
     }
-    const changes = Object.entries(calculateChanges(addition.productId, changePpm)).filter(([parameterId]) =>
-      countAddition(addition, parameterId as ParameterId),
-    );
-    if (changes.length > 0) {
-      water = applyChanges(water, Object.fromEntries(changes));
+    for (const [parameterId, coefficient] of CHANGES_PER_PPM[productId]) {
+      if (countAddition(addition, parameterId)) {
+        water[parameterId] = getChangedValue(water, parameterId, coefficient * changePpm);
+      }
     }
   }
   return { water, bounds, countedAdditions };
