@@ -2,7 +2,7 @@ import Bath from 'lucide-react-native/icons/bath';
 import Plus from 'lucide-react-native/icons/plus';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePoolContext } from '../../hooks/usePoolContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { describePool } from '../../utils/pools/poolLabels';
@@ -18,6 +18,10 @@ import { Touchable } from '../Touchable';
 import { KeyValues } from './KeyValues';
 import { LsiChip } from './LsiChip';
 
+/** At the normal text size. With less room, the control beside the text moves below it. */
+const MIN_NAME_WIDTH = 130;
+const MIN_STAMP_WIDTH = 100;
+
 interface PoolCardProps {
   poolId: string;
   onOpen: () => void;
@@ -27,6 +31,7 @@ interface PoolCardProps {
 export function PoolCard({ poolId, onOpen, onLogReading }: PoolCardProps): ReactElement | null {
   const context = usePoolContext(poolId);
   const timeContext = useTimeContext();
+  const { fontScale } = useWindowDimensions();
   if (!context) {
     return null;
   }
@@ -38,7 +43,7 @@ export function PoolCard({ poolId, onOpen, onLogReading }: PoolCardProps): React
         <Row>
           <IconTile icon={pool.kind === 'spa' ? Bath : Waves} />
           <Row gap="xs" fill wrap>
-            <Column gap="none" style={styles.name}>
+            <Column gap="none" style={[styles.text, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
               <Text variant="cardTitle" numberOfLines={2}>
                 {pool.name}
               </Text>
@@ -53,7 +58,11 @@ export function PoolCard({ poolId, onOpen, onLogReading }: PoolCardProps): React
       </Touchable>
       <PoolStatusNotice poolId={poolId} />
       <Row gap="sm" wrap>
-        <Text variant="secondary" color="textMuted" style={styles.stamp}>
+        <Text
+          variant="secondary"
+          color="textMuted"
+          style={[styles.text, { flexBasis: MIN_STAMP_WIDTH * fontScale }]}
+        >
           {latestReading ? describeReadingStamp(latestReading, timeContext) : 'No readings yet'}
         </Text>
         <Button
@@ -72,6 +81,5 @@ export function PoolCard({ poolId, onOpen, onLogReading }: PoolCardProps): React
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm + 2 },
   summary: { gap: SPACING.sm + 2 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  stamp: { flexGrow: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
