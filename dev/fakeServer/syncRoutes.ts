@@ -135,12 +135,16 @@ export function purgeDeletedRecords({ database }: FakeState): void {
   const purgedRows = [...database.rows].filter(
     ([, row]) => row.type !== 'property' && (!isLive(row.record) || listParentKeys(row).some(isDeleted)),
   );
-  for (const [key, { propertyId, sequence }] of purgedRows) {
-    const sequences = database.sequencesByPropertyId.get(propertyId);
+  for (const [key, row] of purgedRows) {
+    const sequences = database.sequencesByPropertyId.get(row.propertyId);
     database.rows.delete(key);
     database.purgedKeys.add(key);
     if (sequences) {
-      sequences.purgedSequence = Math.max(sequences.purgedSequence, sequence);
+      // No deletion told the devices about a live addition, so every cursor must expire.
+      const isUnannounced = row.type === 'addition' && isLive(row.record);
+      sequences.changeSequence += Number(isUnannounced);
+      const expiredSequence = isUnannounced ? sequences.changeSequence : row.sequence;
+      sequences.purgedSequence = Math.max(sequences.purgedSequence, expiredSequence);
     }
   }
 }

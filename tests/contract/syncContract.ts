@@ -148,4 +148,17 @@ export function describeSyncContract(getServer: () => ContractServer): void {
       { reason: 'record_purged', record: null },
     ]);
   });
+
+  it('expires a current cursor when a purge takes an addition that was not deleted', async () => {
+    const { owner, pool, reading } = await createProperty(getServer());
+    await owner.push(
+      buildChange('addition', buildAddition({ poolId: pool.id, readingId: reading.id })),
+      buildChange('reading', { ...reading, updatedAt: getStamp(1), deletedAt: getStamp(1) }, reading),
+    );
+    const { nextSince } = await owner.pull();
+
+    await getServer().purgeDeletedRecords();
+
+    await expect(owner.pull(nextSince)).rejects.toMatchObject({ code: 'cursor_expired' });
+  });
 }

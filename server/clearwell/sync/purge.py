@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from clearwell.context import get_current_time
 from clearwell.database import db
 from clearwell.notifications import notify_account_changed
-from clearwell.properties.changes import lock_property
+from clearwell.properties.changes import allocate_sequences, lock_property
 from clearwell.properties.models import Membership, Property
 from clearwell.records.models import Addition, Pool, PoolChildRow, Reading
 from clearwell.records.registry import RECORD_DEFINITIONS, RecordDefinition
@@ -60,11 +60,26 @@ def _list_affected_property_ids(cutoff: datetime) -> list[UUID]:
 
 
 def _purge_expired_children(property_row: Property, cutoff: datetime) -> None:
+    if _has_expiring_live_addition(property_row.id, cutoff):
+        # Devices show that addition and no deletion tells them of its end, so every cursor must expire.
+        (property_row.purged_sequence,) = allocate_sequences(property_row, 1)
     for record_type, definition in reversed(RECORD_DEFINITIONS.items()):
         if record_type != "property":
             is_in_property = definition.property_id_column == property_row.id
             sequence = _purge_rows(record_type, is_in_property & _build_expiry_condition(definition, cutoff))
             property_row.purged_sequence = max(property_row.purged_sequence, sequence)
+
+
+def _has_expiring_live_addition(property_id: UUID, cutoff: datetime) -> bool:
+    """Such an addition was logged on one device while another deleted its reading."""
+    addition_id = db.session.scalar(
+        select(Addition.id)
+        .join(Reading, Reading.id == Addition.reading_id)
+        .where(Reading.property_id == property_id, Reading.deletion_received_at <= cutoff)
+        .where(Addition.deleted_at.is_(None))
+        .limit(1)
+    )
+    return addition_id is not None
 
 
 def _build_expiry_condition(definition: RecordDefinition, cutoff: datetime) -> ColumnElement[bool]:

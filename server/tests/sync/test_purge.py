@@ -101,6 +101,17 @@ def test_only_a_cursor_that_missed_the_deletion_expires(owner_client, property_i
     assert owner_client.request_pull(property_id, current_cursor).status_code == 200
 
 
+def test_purge_of_a_live_addition_expires_every_cursor(
+    owner_client, property_id, reading, children, purge_after
+):
+    owner_client.save(property_id, build_deletion("reading", reading))
+    current_cursor = owner_client.pull(property_id)["nextSince"]
+
+    purge_after(days=90)
+
+    assert owner_client.request_pull(property_id, current_cursor).status_code == 410
+
+
 class TestPurgedProperty:
     @pytest.fixture(autouse=True)
     def purged_property(
