@@ -82,6 +82,13 @@ describe('pH and alkalinity', () => {
     expect(listStepProducts(buildPlan({ ph: 7, ta }, { edits: { requestedPurposes } }))).toEqual([expected]);
   });
 
+  it('finishes by aeration when alkalinity has no room for all of the soda ash', () => {
+    const plan = buildPlan({ ph: 7, ta: 116 }, { edits: { requestedPurposes: ['raisePh'] } });
+
+    expect(listStepProducts(plan)).toEqual(['sodaAsh', 'aeration']);
+    expect(plan.waterAfter.ta).toBeLessThanOrEqual(120);
+  });
+
   it('replaces soda ash with bicarbonate where it would raise pH too far', () => {
     const [step] = buildPlan({ ta: 60 }, { productChoices: { raiseTa: 'sodaAsh' } }).steps;
 
@@ -146,6 +153,7 @@ describe('chlorine', () => {
   it.each([
     ['dichlor', { cya: 50 }, {}, 'cyaAboveMax'],
     ['calHypo', { ch: 400 }, {}, 'chAboveMax'],
+    ['trichlor', { ta: 80 }, {}, 'taBelowMin'],
     ['trichlor', { ph: 7.2 }, {}, 'phOutOfRange'],
     ['dichlor', { cya: 0 }, { isIndoor: true }, 'noStabilizer'],
   ])('replaces %s with liquid chlorine for %j', (productId, values, pool, reason) => {

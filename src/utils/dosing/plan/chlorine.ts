@@ -35,6 +35,9 @@ function findSubstitutionReason(
   if (productId === 'calHypo' && getValueStatus(next, 'ch') === 'high') {
     return 'chAboveMax';
   }
+  if (getValueStatus(draft, 'ta') === 'onTarget' && getValueStatus(next, 'ta') === 'low') {
+    return 'taBelowMin';
+  }
   const step = findAppendedDose(draft, next);
   return addsStabilizer(productId) && (!step || step.dose.limit === 'safePh') ? 'phOutOfRange' : null;
 }

@@ -26,8 +26,10 @@ const MESSAGES: Record<AdviceReason, string> = {
   remainsHigh: 'This plan leaves it above your range. Retest, and correct it next.',
 };
 
-/** For the values that no product of the table corrects. */
-const EQUIPMENT_MESSAGES: Partial<Record<ParameterId, Partial<Record<AdviceReason, string>>>> = {
+/** These replace the general message. Most are for values that no product of the table corrects. */
+const PARAMETER_MESSAGES: Partial<Record<ParameterId, Partial<Record<AdviceReason, string>>>> = {
+  cya: { unsafePh: 'Stabilizer would take pH too low right now. Aerate until pH is near 7.6, then retest.' },
+  fc: { unsafePh: 'A neutralizer would take pH too low right now. Let the chlorine fall by itself.' },
   tempF: {
     remainsLow: 'Check the heater and its thermostat.',
     remainsHigh: 'Turn the heater down, and take the cover off.',
@@ -69,5 +71,5 @@ export function describeAdvice(
 ): string {
   return wait
     ? describePendingRetest(wait, units, timeContext)
-    : (EQUIPMENT_MESSAGES[parameterId]?.[reason] ?? MESSAGES[reason]);
+    : (PARAMETER_MESSAGES[parameterId]?.[reason] ?? MESSAGES[reason]);
 }

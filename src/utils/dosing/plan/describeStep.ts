@@ -20,6 +20,7 @@ const SUBSTITUTION_REASONS: Record<SubstitutionReason, string> = {
   noStabilizer: 'it adds stabilizer, which has no use indoors, in a spa or during an incident',
   cyaAboveMax: 'it would leave stabilizer above your range',
   chAboveMax: 'it would leave calcium above your range',
+  taBelowMin: 'it would take alkalinity below your range',
   phOutOfRange: 'it would move pH too far',
 };
 

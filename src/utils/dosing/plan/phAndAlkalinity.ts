@@ -18,6 +18,8 @@ import { planHighAlkalinity } from './highAlkalinity';
 import type { PlanDraft } from './types';
 
 const BICARBONATE = 'sodiumBicarbonate';
+/** Keeps a dose that is rounded up from taking alkalinity past its maximum. */
+const TA_ROUNDING_MARGIN_PPM = 0.1;
 
 function getIdealPh(draft: PlanDraft): number {
   return (draft.water.ph ?? 0) + getGapToIdeal(draft, 'ph');
@@ -108,7 +110,7 @@ function planHighPh(draft: PlanDraft): PlanDraft {
 /** Soda ash also raises alkalinity, so it is the default only while alkalinity is below its ideal. */
 function planLowPh(draft: PlanDraft): PlanDraft {
   const { ranges, edits } = draft.context;
-  const taHeadroom = (ranges.ta?.max ?? Infinity) - (draft.water.ta ?? 0);
+  const taHeadroom = (ranges.ta?.max ?? Infinity) - (draft.water.ta ?? 0) - TA_ROUNDING_MARGIN_PPM;
   // Soda ash would restore the alkalinity that the acid removed.
   const allowsSodaAsh = taHeadroom >= 1 && !hasAcidStep(draft) && !isRemoved(draft, 'raisePh');
   const prefersAeration =
@@ -117,7 +119,12 @@ function planLowPh(draft: PlanDraft): PlanDraft {
   if (!allowsSodaAsh || (prefersAeration && (aerated !== draft || isRemoved(draft, 'aeration')))) {
     return aerated;
   }
-  return appendPhDose(draft, 'raisePh', taHeadroom);
+  const next = appendPhDose(draft, 'raisePh', taHeadroom);
+  const step = findAppendedDose(draft, next);
+  // If alkalinity has no room for all of the soda ash, aeration does the rest.
+  const isIncomplete =
+    step && !step.requiresRetest && !step.isAmountChosen && getStatus(next, 'ph') === 'low';
+  return isIncomplete ? appendAeration(next, getIdealPh(next)) : next;
 }
 
 function planAlkalinity(draft: PlanDraft): PlanDraft {

@@ -34,7 +34,8 @@ export interface PlanContext extends DosingContext {
 }
 
 /** Why a step uses another product than the chosen one. */
-export type SubstitutionReason = 'noStabilizer' | 'cyaAboveMax' | 'chAboveMax' | 'phOutOfRange';
+export type SubstitutionReason =
+  'noStabilizer' | 'cyaAboveMax' | 'chAboveMax' | 'taBelowMin' | 'phOutOfRange';
 
 interface StepBase {
   id: StepId;
