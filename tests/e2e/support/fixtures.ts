@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
 import { Device } from './device';
-import { REGULAR_SCREEN, setScreen } from './screens';
+import { PHONE_OPTIONS, REGULAR_SCREEN, setScreen } from './screens';
 
 export { expect } from '@playwright/test';
 export { TEST_LOGINS } from '../../../dev/testLogins';
@@ -15,14 +15,6 @@ const BROWSER_ONLY_ERRORS = [
   // The HTML viewer's sandbox blocks the scripts that Playwright and axe inject into every frame.
   /^Blocked script execution in 'about:srcdoc'/,
 ];
-
-const PHONE_OPTIONS: BrowserContextOptions = {
-  isMobile: true,
-  hasTouch: true,
-  locale: 'en-US',
-  timezoneId: 'UTC',
-  reducedMotion: 'reduce',
-};
 
 interface Fixtures {
   /** Opens the app on a new phone, and signs in and syncs as `account` if it is given. */

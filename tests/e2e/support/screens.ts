@@ -1,4 +1,12 @@
-import type { CDPSession, Page } from '@playwright/test';
+import type { BrowserContextOptions, CDPSession, Page } from '@playwright/test';
+
+export const PHONE_OPTIONS: BrowserContextOptions = {
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  reducedMotion: 'reduce',
+};
 
 export const REGULAR_SCREEN = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 export const SMALL_SCREEN = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
