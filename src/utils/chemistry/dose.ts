@@ -63,7 +63,7 @@ interface DoseInput extends ProductInWater {
   targetPpm: number;
 }
 
-export type DoseResult =
+type DoseResult =
   | { amount: number; changes: ConcentrationChanges; failure?: undefined }
   | { amount?: undefined; changes?: undefined; failure: 'wrongDirection' | 'invalidInput' };
 

@@ -110,7 +110,7 @@ export function predictAddition(input: ProductInWater & { water: Water; amount: 
   };
 }
 
-export type PhDoseResult =
+type PhDoseResult =
   { amount: number; failure?: undefined } | { amount?: undefined; failure: ModelFailure | 'unreachable' };
 
 /** Returns the amount (oz or fl oz) that gives `targetPh`, before any ceiling or pH limit. */

@@ -3,7 +3,7 @@ import { formatNumber } from '../units/numbers';
 
 export type Direction = 'raise' | 'lower';
 /** The concentration in which a product's dose constant is expressed. */
-export type MainParameterId = 'fc' | 'ta' | 'ch' | 'cya' | 'salt';
+type MainParameterId = 'fc' | 'ta' | 'ch' | 'cya' | 'salt';
 export type ProductFamily =
   'chlorine' | 'dechlorinator' | 'bicarbonate' | 'carbonate' | 'acid' | 'calcium' | 'stabilizer' | 'salt';
 

@@ -19,7 +19,7 @@ export type CalculatorParameterId = (typeof CALCULATOR_PARAMETER_IDS)[number];
 /** The one product that needs no subscription. */
 export const FREE_PRODUCT_ID: ProductId = 'liquidChlorine';
 
-export interface AdjustmentRequest {
+interface AdjustmentRequest {
   parameterId: CalculatorParameterId;
   target: number;
   /** Null to lower the value by replacing water. */

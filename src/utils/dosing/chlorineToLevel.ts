@@ -11,7 +11,7 @@ import { estimateWater } from './waterEstimate';
 /** Half of the step in which chlorine is displayed. */
 const LEVEL_TOLERANCE_PPM = 0.05;
 
-export interface ChlorineToLevel {
+interface ChlorineToLevel {
   /** The estimated free chlorine now. */
   currentPpm: number;
   /** True if the estimate starts from 0: no test in the last day, or a result below the kit's range. */

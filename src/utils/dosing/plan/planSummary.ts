@@ -9,7 +9,7 @@ const MAIN_PARAMETER_IDS: ParameterId[] = ['fc', 'ph', 'ta'];
 /** Shown only if the plan or an addition changes them noticeably. */
 const MINERAL_PARAMETER_IDS: ParameterId[] = ['ch', 'cya', 'salt'];
 
-export interface SummaryColumn {
+interface SummaryColumn {
   label: string;
   before: string;
   /** Null if the model cannot predict the value. */

@@ -59,12 +59,12 @@ export interface DoseStep extends StepBase {
   isBeforeBicarbonate?: boolean;
 }
 
-export interface AerationStep extends StepBase {
+interface AerationStep extends StepBase {
   kind: 'aeration';
   allowsSodaAsh: boolean;
 }
 
-export interface DilutionStep extends StepBase {
+interface DilutionStep extends StepBase {
   kind: 'dilution';
   dilution: Dilution;
 }
