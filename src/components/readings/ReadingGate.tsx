@@ -3,7 +3,7 @@ import { type PoolContext, usePoolContext } from '../../hooks/usePoolContext';
 import { useReading } from '../../hooks/useReading';
 import type { ReadingLocator } from '../../utils/readings/readingLocator';
 import type { Addition, Reading } from '../../utils/records/types';
-import { ErrorState } from '../EmptyState';
+import { ReadErrorState } from '../logbook/ReadErrorState';
 import { Screen } from '../Screen';
 import { Skeleton } from '../Skeleton';
 import { UnavailableScreen } from '../UnavailableScreen';
@@ -34,15 +34,5 @@ export function ReadingGate({ locator, title, children }: ReadingGateProps): Rea
     <Screen title={title} subtitle={context.pool.name}>
       {status === 'error' ? <ReadErrorState onRetry={retry} /> : <Skeleton />}
     </Screen>
-  );
-}
-
-export function ReadErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
-  return (
-    <ErrorState
-      title="Couldn’t load your readings"
-      message="This phone’s storage didn’t respond. Nothing was changed."
-      onRetry={onRetry}
-    />
   );
 }

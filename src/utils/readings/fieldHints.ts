@@ -18,6 +18,7 @@ export interface FieldDescription {
   /** "ppm", "ppm · last 3.0" for an empty field, or "ppm · CC 0.2" for total chlorine. */
   unitText: string;
   targetText: string;
+  error: string | null;
 }
 
 /** Returns what the reading form shows around the text of one field. */
@@ -27,7 +28,7 @@ export function describeField(
   context: FieldContext,
 ): FieldDescription {
   const { units, original, ranges, summary } = context;
-  const { value, bound } = parseReadingField(parameterId, values, context);
+  const { value, bound, error } = parseReadingField(parameterId, values, context);
   const range = ranges[parameterId];
   const isTotalChlorine = parameterId === 'cc' && values.isTotalChlorine;
   const isPreviousShown = !original && !isTotalChlorine && values[parameterId] === '';
@@ -41,5 +42,6 @@ export function describeField(
     status: value === null ? 'unknown' : getTargetStatus({ parameterId, value, bound, range, units }),
     unitText: unitParts.filter(Boolean).join(' · '),
     targetText: range ? `Target ${formatTargetRange(parameterId, range, units)}` : 'No target',
+    error,
   };
 }

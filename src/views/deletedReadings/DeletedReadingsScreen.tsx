@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
-import { ReadErrorState } from '../../components/readings/ReadingGate';
+import { ReadErrorState } from '../../components/logbook/ReadErrorState';
 import { RestoreButton } from '../../components/readings/RestoreButton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ReadErrorState } from '../../components/readings/ReadingGate';
+import { ReadErrorState } from '../../components/logbook/ReadErrorState';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';

@@ -20,7 +20,7 @@ interface ParameterFieldProps extends InputControls {
   unitText: string;
   targetText: string;
   status: TargetStatus;
-  error: string | undefined;
+  error: string | null;
   nextInputId: InputId;
   /** False except for `cc`. */
   isTotalChlorine: boolean;
@@ -62,6 +62,8 @@ export const ParameterField = memo(function ParameterField(props: ParameterField
       ref={(input) => props.registerInput(parameterId, input)}
       value={numberText}
       prefix={prefix}
+      // A dash would run into the previous value, and read as its minus sign.
+      placeholder=""
       unit={props.unitText}
       tone={STATUS_TONES[status]}
       status={<StatusIcon status={status} hasLabel={props.hasStatusLabel} />}

@@ -36,15 +36,17 @@ function splitIntoRows(parameterIds: ParameterId[], columnCount: number): Parame
 
 export function ParameterSections(props: ParameterSectionsProps): ReactElement[] {
   const { parameterIds, formik, formContext, context, activeInputId, ...controls } = props;
-  const { values, errors, submitCount, setFieldValue, setValues } = formik;
+  const { values, submitCount, setFieldValue, setValues } = formik;
   const { focusInput } = controls;
   const { width, fontScale } = useWindowDimensions();
   const isEditable = context.role !== 'viewer';
   const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
 
+  // Each field derives its own error, so the whole form is validated on a keystroke only after a refused save.
+  const wasSubmitted = submitCount > 0;
   const changeField = useCallback(
-    (id: ParameterId, text: string) => void setFieldValue(id, text),
-    [setFieldValue],
+    (id: ParameterId, text: string) => void setFieldValue(id, text, wasSubmitted),
+    [setFieldValue, wasSubmitted],
   );
   const toggleTotal = useCallback(() => {
     void setValues((current) => toggleTotalChlorine(current, formContext));
@@ -54,19 +56,20 @@ export function ParameterSections(props: ParameterSectionsProps): ReactElement[]
   function renderField(parameterId: ParameterId): ReactElement {
     const index = parameterIds.indexOf(parameterId);
     // "8" on the way to "82" is not yet a mistake.
-    const isErrorVisible = submitCount > 0 || activeInputId !== parameterId;
+    const isErrorVisible = wasSubmitted || activeInputId !== parameterId;
+    const description = describeField(parameterId, values, {
+      ...formContext,
+      ranges: context.ranges,
+      summary: context.summary,
+    });
     return (
       <ParameterField
         key={parameterId}
         {...controls}
-        {...describeField(parameterId, values, {
-          ...formContext,
-          ranges: context.ranges,
-          summary: context.summary,
-        })}
+        {...description}
         parameterId={parameterId}
         text={values[parameterId]}
-        error={isErrorVisible ? errors[parameterId] : undefined}
+        error={isErrorVisible ? description.error : null}
         nextInputId={parameterIds[index + 1] ?? 'note'}
         isTotalChlorine={parameterId === 'cc' && values.isTotalChlorine}
         hasStatusLabel={columnCount === 1 || width / fontScale >= MIN_STATUS_LABEL_WIDTH}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
@@ -13,7 +13,7 @@ import { splitBound, toggleBound } from '../../utils/readings/readingInput';
 import type { ReadingFormErrors } from '../../utils/readings/readingSchema';
 import type { Bound, ParameterId } from '../../utils/records/types';
 import { InitialsField } from './InitialsField';
-import { KeyboardToolbar } from './KeyboardToolbar';
+import { ToolbarKeys } from './ToolbarKeys';
 import type { InputControls, InputId } from './useInputFocus';
 
 /** The window width, divided by the text scale, from which the toolbar's Save also shows the initials. */
@@ -30,7 +30,7 @@ interface ReadingFooterProps extends InputControls {
 
 export function ReadingFooter(props: ReadingFooterProps): ReactElement {
   const { form, parameterIds, activeInputId, isEdit, isEditable, focusInput } = props;
-  const { values, submitCount, setFieldValue } = form.formik;
+  const { values, submitCount, setFieldValue, setValues } = form.formik;
   const errors: ReadingFormErrors = submitCount > 0 ? form.formik.errors : {};
   const inputIds: InputId[] = [...parameterIds, 'note'];
   const activeIndex = inputIds.findIndex((inputId) => inputId === activeInputId);
@@ -49,10 +49,18 @@ export function ReadingFooter(props: ReadingFooterProps): ReactElement {
     style: styles.save,
   };
 
-  function toggleActiveBound(parameterId: ParameterId, bound: Bound): void {
-    void setFieldValue(parameterId, toggleBound(values[parameterId], bound));
-    focusInput(parameterId);
-  }
+  const toggleActiveBound = useCallback(
+    (bound: Bound) => {
+      if (activeParameterId) {
+        void setValues((current) => ({
+          ...current,
+          [activeParameterId]: toggleBound(current[activeParameterId], bound),
+        }));
+        focusInput(activeParameterId);
+      }
+    },
+    [activeParameterId, setValues, focusInput],
+  );
 
   return (
     <>
@@ -63,18 +71,19 @@ export function ReadingFooter(props: ReadingFooterProps): ReactElement {
       )}
       {errors.measurements !== undefined && <FieldError message={errors.measurements} />}
       {hasToolbar && (
-        <KeyboardToolbar
-          previousInputId={inputIds[activeIndex - 1]}
-          nextInputId={inputIds[activeIndex + 1]}
-          focusInput={focusInput}
-          bound={activeParameterId ? splitBound(values[activeParameterId]).bound : null}
-          onToggleBound={activeParameterId && ((bound) => toggleActiveBound(activeParameterId, bound))}
-          saveButton={
-            isSingleRow && (
-              <Button {...saveProps} label={toolbarSaveLabel} accessibilityLabel={saveLabel} size="small" />
-            )
-          }
-        />
+        <Row gap="xs" role="toolbar" aria-label="Keyboard">
+          <ToolbarKeys
+            previousInputId={inputIds[activeIndex - 1]}
+            nextInputId={inputIds[activeIndex + 1]}
+            focusInput={focusInput}
+            bound={activeParameterId ? splitBound(values[activeParameterId]).bound : null}
+            onToggleBound={activeParameterId && toggleActiveBound}
+            isCompact={isSingleRow}
+          />
+          {isSingleRow && (
+            <Button {...saveProps} label={toolbarSaveLabel} accessibilityLabel={saveLabel} size="small" />
+          )}
+        </Row>
       )}
       {errors.initials !== undefined && <FieldError message={errors.initials} />}
       {!isSingleRow && (

@@ -87,7 +87,7 @@ describe('reading detail', () => {
     const device = await restartApp(firstRun);
     device.platform.disk.failAccess('read');
     await renderScreen(device, 'ReadingDetail', getReadingLocator(firstRun.readings[0]));
-    await screen.findByText('Couldn’t load your readings');
+    await screen.findByText('Couldn’t open these readings');
     device.platform.disk.repair();
 
     await pressControl('Try again');

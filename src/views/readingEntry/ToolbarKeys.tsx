@@ -1,10 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { RADII, SIZES } from '../../components/theme/tokens';
 import { createThemedStyles } from '../../components/theme/useTheme';
@@ -15,20 +14,20 @@ import type { InputId } from './useInputFocus';
 
 const BOUND_WORDS: Record<Bound, string> = { below: 'Below', above: 'Above' };
 
-interface KeyboardToolbarProps {
+interface ToolbarKeysProps {
   previousInputId: InputId | undefined;
   nextInputId: InputId | undefined;
   focusInput: (inputId: InputId) => void;
   bound: Bound | null;
   /** Absent for an input that is not a test result. */
   onToggleBound?: (bound: Bound) => void;
-  /** Takes the remaining width. Without it, Next has room for its label. */
-  saveButton?: ReactNode;
+  /** Leaves the rest of the row free for Save. */
+  isCompact: boolean;
 }
 
-/** Supplies what a numeric keypad lacks: a way to the next field, and "<" and ">". */
-export function KeyboardToolbar(props: KeyboardToolbarProps): ReactElement {
-  const { previousInputId, nextInputId, focusInput, bound, onToggleBound, saveButton } = props;
+/** Supplies what a numeric keypad lacks: a way to the next field, and "<" and ">". Put it in a `Row`. */
+export const ToolbarKeys = memo(function ToolbarKeys(props: ToolbarKeysProps): ReactElement {
+  const { previousInputId, nextInputId, focusInput, bound, onToggleBound, isCompact } = props;
   const styles = useStyles();
   const next = {
     icon: ChevronDown,
@@ -38,14 +37,14 @@ export function KeyboardToolbar(props: KeyboardToolbarProps): ReactElement {
     onPress: () => nextInputId && focusInput(nextInputId),
   } as const;
   return (
-    <Row gap="xs" role="toolbar" aria-label="Keyboard">
+    <>
       {onToggleBound && (
         <>
           <BoundKey bound="below" isSelected={bound === 'below'} onToggle={onToggleBound} />
           <BoundKey bound="above" isSelected={bound === 'above'} onToggle={onToggleBound} />
         </>
       )}
-      {!saveButton && <View style={styles.spacer} />}
+      {!isCompact && <View style={styles.spacer} />}
       <IconButton
         icon={ChevronUp}
         label="Previous"
@@ -53,11 +52,10 @@ export function KeyboardToolbar(props: KeyboardToolbarProps): ReactElement {
         isDisabled={!previousInputId}
         onPress={() => previousInputId && focusInput(previousInputId)}
       />
-      {saveButton ? <IconButton {...next} /> : <Button {...next} size="pill" />}
-      {saveButton}
-    </Row>
+      {isCompact ? <IconButton {...next} /> : <Button {...next} size="pill" />}
+    </>
   );
-}
+});
 
 interface BoundKeyProps {
   bound: Bound;
