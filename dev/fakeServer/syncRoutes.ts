@@ -131,9 +131,13 @@ function applyPush(
 
 /** Purges deleted records and their children at once, without the real server's wait of 90 days. */
 export function purgeDeletedRecords({ database }: FakeState): void {
-  const isDeleted = (key: string): boolean => database.rows.get(key)?.record.deletedAt != null;
+  const deletedKeys = new Set(
+    [...database.rows].filter(([, row]) => !isLive(row.record)).map(([key]) => key),
+  );
   const purgedRows = [...database.rows].filter(
-    ([, row]) => row.type !== 'property' && (!isLive(row.record) || listParentKeys(row).some(isDeleted)),
+    ([, row]) =>
+      row.type !== 'property' &&
+      (!isLive(row.record) || listParentKeys(row).some((key) => deletedKeys.has(key))),
   );
   for (const [key, row] of purgedRows) {
     const sequences = database.sequencesByPropertyId.get(row.propertyId);
@@ -141,7 +145,10 @@ export function purgeDeletedRecords({ database }: FakeState): void {
     database.purgedKeys.add(key);
     if (sequences) {
       // No deletion told the devices about a live addition, so every cursor must expire.
-      const isUnannounced = row.type === 'addition' && isLive(row.record);
+      const isUnannounced =
+        row.type === 'addition' &&
+        isLive(row.record) &&
+        deletedKeys.has(getRowKey('reading', row.record.readingId));
       sequences.changeSequence += Number(isUnannounced);
       const expiredSequence = isUnannounced ? sequences.changeSequence : row.sequence;
       sequences.purgedSequence = Math.max(sequences.purgedSequence, expiredSequence);

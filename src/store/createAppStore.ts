@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { configureStore, type Store } from '@reduxjs/toolkit';
 import { Authenticator } from '../utils/api/Authenticator';
 import { createApiClient } from '../utils/api/client';
 import { SessionStorage } from '../utils/api/SessionStorage';
@@ -53,7 +53,7 @@ export function createAppStore(platform: Platform): AppStore {
         // Both checks walk the whole state on every action, which stalls a debug build during a pull.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(createListenerMiddleware({ extra: services }).middleware),
+      }),
   });
   return store;
 }

@@ -9,7 +9,7 @@ import type { SyncScheduler } from './sync/SyncScheduler';
 
 export type { RootState };
 
-/** The extra argument of every thunk and listener. */
+/** The extra argument of every thunk. */
 export interface Services {
   platform: Platform;
   /** Sends the bearer token. */

@@ -26,7 +26,7 @@ export interface FakePlatformOptions {
 }
 
 /** The server's side of a socket is `listeners`. */
-export class FakeSocket implements Socket {
+class FakeSocket implements Socket {
   readonly sentMessages: string[] = [];
   isClosed = false;
 

@@ -8,10 +8,7 @@ import type { RootStackParamList } from '../../src/views/navigation/routes';
 import type { TestDevice } from './createSignedInStore';
 
 /** Renders `element` inside every provider, and lets its first storage reads finish. */
-export async function renderWithProviders(
-  { platform, store }: TestDevice,
-  element: ReactElement,
-): Promise<void> {
+async function renderWithProviders({ platform, store }: TestDevice, element: ReactElement): Promise<void> {
   render(
     <AppProviders platform={platform} store={store}>
       {element}

@@ -7,7 +7,7 @@ import type { Transaction } from './Transaction';
 import type { Slot } from './ValueStore';
 
 /** A rejected import can hold 100,000 changes, so only the oldest ones are in memory. */
-export const MAX_LISTED_REJECTIONS = 100;
+const MAX_LISTED_REJECTIONS = 100;
 
 /** The names and units are copies, because a revocation removes the property from the device. */
 interface RejectionDetails {
