@@ -1,6 +1,9 @@
 import { RealServer, SERVER_START_TIMEOUT_MS } from '../support/RealServer';
 import { runSchedule } from './Simulation';
 
+/** A schedule makes a few hundred requests. */
+jest.setTimeout(120_000);
+
 let server: RealServer;
 
 beforeAll(async () => {
