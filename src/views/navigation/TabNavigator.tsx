@@ -1,11 +1,13 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { CalculatorScreen } from '../calculator/CalculatorScreen';
+import { LogbookScreen } from '../logbook/LogbookScreen';
 import { PropertiesScreen } from '../properties/PropertiesScreen';
 import { PropertyDetailScreen } from '../propertyDetail/PropertyDetailScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { TrendsScreen } from '../trends/TrendsScreen';
 import type { PropertiesStackParamList, TabParamList } from './routes';
-import { SCREEN_GROUPS } from './screenGroups';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabBar } from './TabBar';
 
@@ -29,9 +31,9 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="PropertiesTab" component={PropertiesNavigator} />
-      {SCREEN_GROUPS.flatMap((group) => Object.entries(group.tabs ?? {})).map(([name, component]) => (
-        <Tabs.Screen key={name} name={name as keyof TabParamList} component={component as ComponentType} />
-      ))}
+      <Tabs.Screen name="Calculator" getComponent={() => CalculatorScreen} />
+      <Tabs.Screen name="Trends" getComponent={() => TrendsScreen} />
+      <Tabs.Screen name="Logbook" getComponent={() => LogbookScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
