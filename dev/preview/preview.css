@@ -148,3 +148,8 @@ textarea {
     font: 15px Figtree-SemiBold;
   }
 }
+
+/* A phone tints selected text and keeps its color. */
+::selection {
+  background: #62cde866;
+}
