@@ -1,5 +1,5 @@
 import type Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from './theme/tokens';
 import { useColors } from './theme/useTheme';
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** A decorative icon: screen readers skip it. */
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   size = 20,
   color = 'text',
@@ -27,4 +27,4 @@ export function Icon({
       <Source size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -16,7 +16,7 @@ export interface ScreenHeaderProps {
   headerAction?: ReactNode;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   kind = 'detail',
@@ -53,7 +53,7 @@ export function ScreenHeader({
       {headerAction}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },

@@ -9,7 +9,7 @@ interface SectionProps {
   titleColor?: ColorName;
   /** An explanation below the content. */
   footnote?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, titleColor = 'textMuted', footnote, children }: SectionProps): ReactElement {

@@ -1,31 +1,42 @@
 import type { ReactElement } from 'react';
-import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  type FlexStyle,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { mapValues } from '../utils/collections';
 import { SPACING } from './theme/tokens';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof SPACING | 'none';
+  gap?: keyof typeof gapStyles;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   /** Takes the remaining space of the parent. */
   fill?: boolean;
 }
 
-export function Column({ gap = 'md', align, justify, fill, style, ...props }: StackProps): ReactElement {
-  const layout = { gap: gap === 'none' ? 0 : SPACING[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && styles.fill, style]} {...props} />;
+function renderStack(
+  directionStyle: StyleProp<ViewStyle>,
+  { gap = 'md', align, justify, fill, style, ...props }: StackProps,
+): ReactElement {
+  const layout = [gapStyles[gap], align && { alignItems: align }, justify && { justifyContent: justify }];
+  return <View style={[directionStyle, layout, fill && styles.fill, style]} {...props} />;
 }
 
-export function Row({
-  wrap,
-  align = 'center',
-  style,
-  ...props
-}: StackProps & { wrap?: boolean }): ReactElement {
-  return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+export function Column(props: StackProps): ReactElement {
+  return renderStack(null, props);
 }
 
+export function Row({ wrap, ...props }: StackProps & { wrap?: boolean }): ReactElement {
+  return renderStack([styles.row, wrap && styles.wrap], props);
+}
+
+const gapStyles = StyleSheet.create(mapValues({ ...SPACING, none: 0 }, (gap) => ({ gap })));
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 });

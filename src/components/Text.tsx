@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { mapValues } from '../utils/collections';
 import { type ColorName, TEXT_STYLES, type TextVariant } from './theme/tokens';
-import { useColors } from './theme/useTheme';
+import { createThemedStyles } from './theme/useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignStyles;
   /** Gives every digit the same width, for tables and timers. */
   isTabular?: boolean;
 }
@@ -24,14 +25,15 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles[variant],
         isTabular && styles.tabular,
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && alignStyles[align],
         style,
       ]}
       {...props}
@@ -40,3 +42,9 @@ export function Text({
 }
 
 const styles = StyleSheet.create({ ...TEXT_STYLES, tabular: { fontVariant: ['tabular-nums'] } });
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));

@@ -17,6 +17,14 @@ export function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Ma
   return groups;
 }
 
+export function mapValues<Key extends string, Value, Result>(
+  object: Record<Key, Value>,
+  transform: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(object).map(([key, value]) => [key, transform(value)]);
+  return Object.fromEntries(entries) as Record<Key, Result>;
+}
+
 /** Compares by code unit, which orders ISO 8601 instants and is much faster than `localeCompare`. */
 export function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);

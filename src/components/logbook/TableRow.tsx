@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   describeRow,
@@ -16,6 +16,8 @@ import { Touchable } from '../Touchable';
 import { TableText } from './TableText';
 import type { TableLayout } from './useTableLayout';
 
+const CELL_PADDING = 3;
+
 const REMARK_COLORS: Record<Remark['kind'], ColorName> = {
   alert: 'danger',
   addition: 'primary',
@@ -32,7 +34,7 @@ interface TableRowProps {
   onOpenReading: (reading: Reading) => void;
 }
 
-export function TableRow(props: TableRowProps): ReactElement {
+export const TableRow = memo(function TableRow(props: TableRowProps): ReactElement {
   const { screenRow, columns, isLast, onOpenReading } = props;
   const styles = useStyles();
   const { reading } = screenRow.row;
@@ -47,7 +49,7 @@ export function TableRow(props: TableRowProps): ReactElement {
       <RowContent {...props} />
     </View>
   );
-}
+});
 
 function RowContent({ screenRow, columns, visibleColumns, layout }: TableRowProps): ReactElement {
   const styles = useStyles();
@@ -96,16 +98,19 @@ function RowContent({ screenRow, columns, visibleColumns, layout }: TableRowProp
 
 function ValueCell({ cell, width }: { cell: LogbookCell | undefined; width: number }): ReactElement {
   const styles = useStyles();
+  if (!cell?.flag) {
+    return (
+      <TableText color={cell?.text ? 'text' : 'textMuted'} style={[styles.plainCell, { width }]}>
+        {cell?.text || '–'}
+      </TableText>
+    );
+  }
   return (
-    <View style={[styles.cell, { width }]}>
-      <View style={[styles.value, cell?.flag && styles.flagged]}>
-        {cell?.flag ? (
-          <TableText variant="label" color="danger">
-            {cell.text}
-          </TableText>
-        ) : (
-          <TableText color={cell?.text ? 'text' : 'textMuted'}>{cell?.text || '–'}</TableText>
-        )}
+    <View style={[styles.flaggedCell, { width }]}>
+      <View style={styles.flag}>
+        <TableText variant="label" color="danger">
+          {cell.text}
+        </TableText>
       </View>
     </View>
   );
@@ -124,8 +129,14 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  cell: { flexGrow: 1, alignItems: 'flex-end' },
-  value: { marginVertical: -2, paddingVertical: 2, paddingHorizontal: 3, borderRadius: 7 },
-  flagged: { backgroundColor: colors.dangerContainer },
+  plainCell: { flexGrow: 1, paddingRight: CELL_PADDING },
+  flaggedCell: { flexGrow: 1, alignItems: 'flex-end' },
+  flag: {
+    marginVertical: -2,
+    paddingVertical: 2,
+    paddingHorizontal: CELL_PADDING,
+    borderRadius: 7,
+    backgroundColor: colors.dangerContainer,
+  },
   remark: { paddingLeft: SPACING.sm },
 }));

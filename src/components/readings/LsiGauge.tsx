@@ -24,6 +24,43 @@ function formatArcPoint(lsi: number): string {
   return `${ARC_RADIUS * Math.sin(radians)} ${-ARC_RADIUS * Math.cos(radians)}`;
 }
 
+const Dial = memo(function Dial({ width }: { width: number }): ReactElement {
+  const colors = useColors();
+  const size = { width, height: width };
+  return (
+    <View style={[styles.layer, size]}>
+      <Svg {...size} viewBox={VIEW_BOX}>
+        {ARCS.map(({ color, fromLsi, toLsi }) => (
+          <Path
+            key={color}
+            d={`M${formatArcPoint(fromLsi)}A${ARC_RADIUS} ${ARC_RADIUS} 0 0 1 ${formatArcPoint(toLsi)}`}
+            fill="none"
+            stroke={colors[color]}
+            strokeWidth={12}
+            strokeLinecap="round"
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+const Pointer = memo(function Pointer({
+  width,
+  hasNeedle,
+}: {
+  width: number;
+  hasNeedle: boolean;
+}): ReactElement {
+  const colors = useColors();
+  return (
+    <Svg width={width} height={width} viewBox={VIEW_BOX}>
+      {hasNeedle && <Line y1={-6} y2={-46} stroke={colors.onHero} strokeWidth={4} strokeLinecap="round" />}
+      <Circle r={5} fill="none" stroke={colors.onHero} strokeWidth={4.5} />
+    </Svg>
+  );
+});
+
 interface LsiGaugeProps {
   /** From −1 to 1. Null dims the dial and hides the pointer. */
   pointerValue: number | null;
@@ -31,32 +68,15 @@ interface LsiGaugeProps {
 }
 
 export const LsiGauge = memo(function LsiGauge({ pointerValue, width }: LsiGaugeProps): ReactElement {
-  const colors = useColors();
   const angle = `${(pointerValue ?? 0) * DEGREES_PER_LSI}deg`;
   const rotation = useAnimatedStyle(() => ({ transform: [{ rotate: withTiming(angle, POINTER_TIMING) }] }));
   const size = { width, height: width };
   const isEmpty = pointerValue === null;
   return (
     <View aria-hidden style={[{ width, height: width * VISIBLE_HEIGHT_FRACTION }, isEmpty && styles.empty]}>
-      <View style={[styles.layer, size]}>
-        <Svg {...size} viewBox={VIEW_BOX}>
-          {ARCS.map(({ color, fromLsi, toLsi }) => (
-            <Path
-              key={color}
-              d={`M${formatArcPoint(fromLsi)}A${ARC_RADIUS} ${ARC_RADIUS} 0 0 1 ${formatArcPoint(toLsi)}`}
-              fill="none"
-              stroke={colors[color]}
-              strokeWidth={12}
-              strokeLinecap="round"
-            />
-          ))}
-        </Svg>
-      </View>
+      <Dial width={width} />
       <Animated.View style={[styles.layer, size, rotation]}>
-        <Svg {...size} viewBox={VIEW_BOX}>
-          {!isEmpty && <Line y1={-6} y2={-46} stroke={colors.onHero} strokeWidth={4} strokeLinecap="round" />}
-          <Circle r={5} fill="none" stroke={colors.onHero} strokeWidth={4.5} />
-        </Svg>
+        <Pointer width={width} hasNeedle={!isEmpty} />
       </Animated.View>
     </View>
   );

@@ -4,7 +4,7 @@ import Building from 'lucide-react-native/icons/building-2';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement, useContext } from 'react';
+import { memo, type ReactElement, useContext } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconSource } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -21,6 +21,48 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconSource }> = {
   Settings: { label: 'Settings', icon: Settings },
 };
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  isSelected: boolean;
+}
+
+/** Memoized, because the bar renders whenever any screen opens. */
+const Tab = memo(function Tab({ route, isSelected, navigation }: TabProps): ReactElement {
+  const styles = useStyles();
+  const { label, icon } = TABS[route.name as keyof TabParamList];
+  const color = isSelected ? 'primary' : 'textMuted';
+
+  function selectTab(): void {
+    // The stack inside a selected tab returns to its first screen on this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon source={icon} size={22} color={color} />
+      </View>
+      <Text
+        variant={isSelected ? 'tabSelected' : 'tab'}
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -30,42 +72,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map((route, index) => {
-        const { label, icon } = TABS[route.name as keyof TabParamList];
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textMuted';
-
-        function selectTab(): void {
-          // The stack inside a selected tab returns to its first screen on this event.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) {
-            navigation.navigate(route.name, route.params);
-          }
-        }
-
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon source={icon} size={22} color={color} />
-            </View>
-            <Text
-              variant={isSelected ? 'tabSelected' : 'tab'}
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <Tab key={route.key} route={route} isSelected={index === state.index} navigation={navigation} />
+      ))}
     </View>
   );
 }

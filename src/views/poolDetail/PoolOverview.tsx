@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Biohazard from 'lucide-react-native/icons/biohazard';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PoolStatusNotice } from '../../components/compliance/PoolStatusNotice';
 import { HeroCard } from '../../components/HeroCard';
@@ -18,7 +18,7 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import { formatInlineDateTime } from '../../utils/time/formatTime';
 import { getTakenInstant } from '../../utils/time/localTime';
 
-export function PoolOverview({ context }: { context: PoolContext }): ReactElement {
+export const PoolOverview = memo(function PoolOverview({ context }: { context: PoolContext }): ReactElement {
   const { pool, role, summary } = context;
   const { latestReading } = summary;
   const navigation = useNavigation();
@@ -59,6 +59,6 @@ export function PoolOverview({ context }: { context: PoolContext }): ReactElemen
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ hero: { gap: SPACING.sm } });

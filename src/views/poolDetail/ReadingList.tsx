@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +21,7 @@ import { useReadingPages } from './useReadingPages';
 export function ReadingList({ context }: { context: PoolContext }): ReactElement {
   const { pool, summary, ranges, units, role } = context;
   const timeContext = useTimeContext();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const isFirstSync = useIsFirstSync();
   const { items, status, earlierMonth, loadEarlierMonth, retry } = useReadingPages(pool.id, summary.months);
 
@@ -71,7 +71,7 @@ export function ReadingList({ context }: { context: PoolContext }): ReactElement
       getItemType={(item) => item.type}
       CellRendererComponent={ListCell}
       // A covered list has no height, and would count as scrolled to its end.
-      onEndReached={isFocused ? loadEarlierMonth : undefined}
+      onEndReached={() => navigation.isFocused() && loadEarlierMonth()}
       // A new reading must appear at the top, not above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<PoolOverview context={context} />}
