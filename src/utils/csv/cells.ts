@@ -1,8 +1,8 @@
-import type { Question } from './types';
+import type { CsvTable, Question } from './types';
 
 const MAX_QUOTED_LENGTH = 40;
 const NON_ASCII = /[^ -~]/;
-const BLANK_MARKER = /^(-*|n\/?a|n\.a\.|#n\/a|nan|null|nt|not tested|\?)$/;
+const BLANK_MARKER = /^(-*|n\/?a|n\.a\.|#n\/a|#div\/0!|#value!|nan|null|nt|not tested|\?)$/;
 
 /** A date, time, number or column name is shorter. The limit bounds the work of every regular expression. */
 export const MAX_SHORT_CELL_LENGTH = 120;
@@ -34,6 +34,10 @@ export function normalizeCell(cell: string): string {
   return folded.toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
+export function removeAccents(text: string): string {
+  return NON_ASCII.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036F]/g, '') : text;
+}
+
 /** Returns true if a normalized cell says that nothing was measured. */
 export function isBlankMarker(text: string): boolean {
   return BLANK_MARKER.test(text);
@@ -43,6 +47,11 @@ export function isBlankMarker(text: string): boolean {
 export function quoteCell(cell: string): string {
   const text = cell.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
   return `“${text}${cell.length > MAX_QUOTED_LENGTH ? '…' : ''}”`;
+}
+
+/** Returns the non-empty cells of a column, or none if `columnIndex` is -1. */
+export function listColumnCells({ records }: CsvTable, columnIndex: number): string[] {
+  return columnIndex === -1 ? [] : records.map(({ cells }) => cells[columnIndex] ?? '').filter(Boolean);
 }
 
 /** Wraps `parse` so that it runs once for each distinct cell: a column of test results has few. */

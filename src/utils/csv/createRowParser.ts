@@ -76,9 +76,10 @@ function createTimeReader(
   assignments: ColumnAssignment[],
   { dateOrder }: FileFormat,
 ): (cells: string[], row: CsvRow) => void {
-  const [dateIndex, timeIndex, offsetIndex] = [
+  const [dateIndex, timeIndex, meridiemIndex, offsetIndex] = [
     findColumn(assignments, 'date'),
     findColumn(assignments, 'time'),
+    findColumn(assignments, 'meridiem'),
     findColumn(assignments, 'utcOffset'),
   ];
   const isUtcColumn = /(^|[^a-z])utc\b/i.test(`${table.headers[dateIndex]} ${table.headers[timeIndex]}`);
@@ -88,7 +89,7 @@ function createTimeReader(
 
   return (cells, row) => {
     const date = parseDate(cells[dateIndex] ?? '');
-    const time = parseTime(cells[timeIndex] ?? '') ?? date.time;
+    const time = parseTime(appendMeridiem(cells[timeIndex] ?? '', cells[meridiemIndex])) ?? date.time;
     const secondOfDay = time?.secondOfDay ?? SECONDS_PER_DAY / 2;
     row.localTime = `${date.day}T${formatMinutes(Math.floor(secondOfDay / 60))}`;
     row.seconds = secondOfDay % 60;
@@ -96,6 +97,10 @@ function createTimeReader(
     row.isUtc = time !== null && (time.isUtc || isUtcColumn);
     row.utcOffsetMinutes = time?.utcOffsetMinutes ?? (row.isUtc ? 0 : parseOffset(cells[offsetIndex] ?? ''));
   };
+}
+
+function appendMeridiem(timeCell: string, meridiemCell: string | undefined): string {
+  return meridiemCell && /\d$/.test(timeCell) ? `${timeCell} ${meridiemCell}` : timeCell;
 }
 
 function createCellReader({ field, unit }: ColumnAssignment, { decimalMark }: FileFormat): CellReader | null {

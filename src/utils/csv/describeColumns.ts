@@ -35,6 +35,17 @@ export function listSampleCells(table: CsvTable, columnIndex: number): string[] 
     .map((cell) => cell.slice(0, MAX_SAMPLE_LENGTH));
 }
 
+export function getColumnName({ headers }: CsvTable, columnIndex: number): string {
+  return headers[columnIndex] || `Column ${columnIndex + 1}`;
+}
+
+/** Returns the names of the columns that have values and are not imported. */
+export function listSkippedColumns(table: CsvTable, assignments: ColumnAssignment[]): string[] {
+  return assignments.flatMap(({ field }, index) =>
+    field === null && table.records.some(({ cells }) => cells[index]) ? [getColumnName(table, index)] : [],
+  );
+}
+
 function listFieldAssignments(field: ColumnField): ColumnAssignment[] {
   const parameterId = getFieldParameter(field);
   const units = parameterId ? listUnits(PARAMETERS[parameterId].quantity) : [];

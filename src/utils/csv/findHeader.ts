@@ -1,6 +1,8 @@
 import { normalizeCell } from './cells';
+import { getFieldParameter } from './columnFields';
 import { extractUnit } from './columnUnits';
 import { MAX_COLUMN_COUNT } from './limits';
+import { readDateCandidates } from './parseDate';
 import { isNonResultLabel, recognizeHeader } from './recognizeHeader';
 import type { CsvRecord } from './types';
 
@@ -15,6 +17,8 @@ export interface Header {
 }
 
 const STARTS_WITH_DIGIT = /^\d/;
+/** A heading such as "Chemicals added", below which "Stabilizer" is a dose and not a test result. */
+const DOSE_GROUP_NAME = /\b(added|additions|doses?|dosage|dosing|used)\b/i;
 
 /** Returns the row that names the most fields, joined with an adjacent row of units or group names. */
 export function findHeader(records: CsvRecord[]): Header {
@@ -30,13 +34,20 @@ export function findHeader(records: CsvRecord[]): Header {
     return { names: joinRows(cells, below), line, dataIndex: index + 2, fieldCount };
   }
   const above = records[index - 1]?.cells ?? [];
-  const joined = isLabelRow(above) && countFilledCells(above) > 1 ? joinRows(above, cells) : cells;
-  return {
-    names: countFields(joined) >= fieldCount ? joined : cells,
-    line,
-    dataIndex: index + 1,
-    fieldCount,
-  };
+  const names = isGroupRow(above, cells) ? joinRows(above, cells) : cells;
+  return { names, line, dataIndex: index + 1, fieldCount };
+}
+
+/** Tells a row of group names above `header` from a title, or from details such as "Operator:, JM". */
+function isGroupRow(cells: string[], header: string[]): boolean {
+  if (!isLabelRow(cells) || cells.some((cell) => cell.endsWith(':'))) {
+    return false;
+  }
+  const hasDoseGroup = cells.slice(1).some((cell) => DOSE_GROUP_NAME.test(cell));
+  return (
+    hasDoseGroup ||
+    (countFilledCells(cells) > 1 && countFields(joinRows(cells, header)) >= countFields(header))
+  );
 }
 
 /** Returns true if `cells` are column names, as at the start of each month in a combined file. */
@@ -51,8 +62,13 @@ export function areCellsEqual(first: string[], second: string[]): boolean {
 function countFields(cells: string[]): number {
   const labels = cells
     .slice(0, MAX_COLUMN_COUNT)
-    .filter((cell) => cell !== '' && !STARTS_WITH_DIGIT.test(cell));
+    .filter((cell, index) => cell !== '' && !STARTS_WITH_DIGIT.test(cell) && !isDetailLabel(cells, index));
   return new Set(labels.flatMap((label) => recognizeHeader(label)?.field ?? [])).size;
+}
+
+/** Returns true for "Operator:" followed by its value, as in the details above a table. */
+function isDetailLabel(cells: string[], index: number): boolean {
+  return Boolean(cells[index]?.endsWith(':')) && /[^:]$/.test(cells[index + 1] ?? '');
 }
 
 function countFilledCells(cells: string[]): number {
@@ -65,7 +81,7 @@ function findWidestRecord(records: CsvRecord[]): number {
 }
 
 function isLabelRow(cells: string[]): boolean {
-  return !cells.some((cell) => STARTS_WITH_DIGIT.test(cell));
+  return !cells.some((cell) => STARTS_WITH_DIGIT.test(cell)) && !cells.some(readDateCandidates);
 }
 
 function isUnitOrName(cell: string): boolean {
@@ -87,7 +103,9 @@ function joinNames(upperCell: string, groupName: string, lowerCell: string): str
     return upperCell || lowerCell;
   }
   const fullName = `${groupName} ${lowerCell}`;
-  if (recognizeHeader(fullName) || isNonResultLabel(upperCell)) {
+  const isDose =
+    DOSE_GROUP_NAME.test(groupName) && getFieldParameter(recognizeHeader(lowerCell)?.field ?? null) !== null;
+  if (isDose || recognizeHeader(fullName) || isNonResultLabel(upperCell)) {
     return fullName;
   }
   return upperCell === '' || recognizeHeader(lowerCell) ? lowerCell : `${upperCell} (${lowerCell})`;

@@ -1,9 +1,9 @@
 import { findColumn } from './assignColumns';
-import { quoteCell } from './cells';
+import { listColumnCells } from './cells';
 import { getFieldParameter } from './columnFields';
 import { readDateCandidates } from './parseDate';
 import { isPossibleTemperature, readUnitlessTemperature, type DecimalMark } from './parseValue';
-import type { ColumnAssignment, CsvError, CsvOptions, CsvTable, DateOrder, TemperatureUnit } from './types';
+import type { ColumnAssignment, CsvOptions, CsvTable, DateOrder, TemperatureUnit } from './types';
 
 /** The conventions of a file. Null means that the file does not settle it, or does not depend on it. */
 export interface FileFormat {
@@ -16,7 +16,6 @@ export interface FileFormat {
 type Evidence<Choice> = Choice | 'both' | null;
 
 const YEAR_FIRST = /^\d{4}/;
-const TWO_DIGIT_PARTS = /^(\d{2})[-/.](\d{1,2})[-/.](\d{2})\b/;
 /** A separator that is not followed by exactly three digits cannot group thousands. */
 const DECIMAL_MARK = /([.,])(?:\d{1,2}|\d{4,})(?![\d.,])|^\D*0([.,])\d/;
 
@@ -38,33 +37,10 @@ export function inferFormat(
   };
 }
 
-/**
- * Reports dates such as 25-07-03, which would otherwise be read as a day in 2003. A log has more distinct days than
- * months or years, so the part that varies most is not the year.
- */
-export function checkLeadingYears(table: CsvTable, assignments: ColumnAssignment[]): CsvError[] {
-  const dateIndex = findColumn(assignments, 'date');
-  const dates = table.records.flatMap(({ cells }) => {
-    const match = TWO_DIGIT_PARTS.exec(cells[dateIndex] ?? '');
-    return match ? [match] : [];
-  });
-  const countDistinct = (partIndex: number): number => new Set(dates.map((date) => date[partIndex])).size;
-  const [example] = dates;
-  const isLastPartDay = countDistinct(3) > Math.max(countDistinct(1), countDistinct(2));
-  if (!example || !isLastPartDay || dates.some((date) => Number(date[1]) <= 12)) {
-    return [];
-  }
-  const message = `Dates such as ${quoteCell(example[0])} may start with the year. Write the year with four digits.`;
-  return [{ scope: 'file', line: null, message }];
-}
-
 function countCells(table: CsvTable, columnIndex: number): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { cells } of table.records) {
-    const cell = cells[columnIndex];
-    if (cell) {
-      counts.set(cell, (counts.get(cell) ?? 0) + 1);
-    }
+  for (const cell of listColumnCells(table, columnIndex)) {
+    counts.set(cell, (counts.get(cell) ?? 0) + 1);
   }
   return counts;
 }

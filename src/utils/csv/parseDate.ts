@@ -1,5 +1,6 @@
 import { DAY_MS } from '../time/localTime';
-import { CellError, isBlankMarker, normalizeCell, quoteCell } from './cells';
+import { CellError, isBlankMarker, normalizeCell, quoteCell, removeAccents } from './cells';
+import { findMonthNumber } from './monthNames';
 import { convertDayFraction, padToTwoDigits, parseClockTime, type TimeOfDay } from './parseTime';
 import type { DateOrder } from './types';
 
@@ -12,10 +13,10 @@ const MIN_YEAR = 1970;
 const MAX_YEAR = 2099;
 /** The spreadsheet serial number of 1970-01-01. */
 const UNIX_EPOCH_SERIAL = 25_569;
-// prettier-ignore
-const MONTH_NAMES = ['january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december'];
 
 const WEEKDAY = /\(?\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?\)?,?/;
+/** A word before a complete date is its weekday, in any language. */
+const LEADING_WORD = /^[a-z]+\.?,? (?=\d+[-/.]\d+[-/.]\d|\d+\.? [a-z]+\.? \d{4})/;
 const TIME_SUFFIX = '(?:(?:t|,? (?:at |- |@ )?)(\\d.*|noon))?$';
 const YEAR_FIRST = new RegExp(`^(\\d{4})[-/. ](\\d{1,2}|[a-z]+)[-/. ](\\d{1,2})${TIME_SUFFIX}`);
 const COMPACT = new RegExp(`^(\\d{4})(\\d{2})(\\d{2})${TIME_SUFFIX}`);
@@ -54,7 +55,11 @@ export function parseDateCell(
 
 /** Returns null if `cell` is a valid date in neither order. */
 export function readDateCandidates(cell: string): DateCandidates | null {
-  const text = normalizeCell(cell).replace(WEEKDAY, '').replace('  ', ' ').trim();
+  const text = removeAccents(normalizeCell(cell))
+    .replace(LEADING_WORD, '')
+    .replace(WEEKDAY, '')
+    .replace('  ', ' ')
+    .trim();
   const yearFirst = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
   if (yearFirst) {
     const [, year = '', month = '', day = '', time] = yearFirst;
@@ -102,7 +107,7 @@ function readNumericDate(text: string): DateCandidates | null {
   return { monthFirst: day, dayFirst: day, time: Number.isInteger(epochDays) ? null : time };
 }
 
-/** Returns `YYYY-MM-DD`, or null if there is no such day. `monthText` is a number or an English name. */
+/** Returns `YYYY-MM-DD`, or null if there is no such day. `monthText` is a number or a name. */
 function formatIsoDay(yearText: string, monthText: string, dayText: string): string | null {
   const year = expandYear(yearText);
   const month = Number(monthText) || findMonthNumber(monthText);
@@ -122,10 +127,6 @@ function expandYear(yearText: string): number {
 
 function isSupportedYear(year: number): boolean {
   return year >= MIN_YEAR && year <= MAX_YEAR;
-}
-
-function findMonthNumber(name: string): number {
-  return name.length < 3 ? 0 : MONTH_NAMES.findIndex((monthName) => monthName.startsWith(name)) + 1;
 }
 
 function countDaysInMonth(year: number, month: number): number {

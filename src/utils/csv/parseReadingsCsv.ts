@@ -1,17 +1,19 @@
 import { runTask, visitInBatches, type Task } from './task';
 import { PARAMETERS } from '../records/parameters';
 import { assignColumns, checkAssignments } from './assignColumns';
+import { checkFormat } from './checkFormat';
 import { getFieldParameter } from './columnFields';
 import { getDefaultUnit } from './columnUnits';
 import { createRowParser } from './createRowParser';
-import { checkLeadingYears, inferFormat, type FileFormat } from './inferFormat';
+import { inferFormat, type FileFormat } from './inferFormat';
+import { fillDates, removeNonReadings } from './readingRecords';
 import { readTable } from './readTable';
 import type { ColumnAssignment, CsvError, CsvOptions, CsvRow, CsvTable } from './types';
 
 export interface ParsedCsv {
   /** In file order. */
   rows: CsvRow[];
-  /** In line order. Every non-empty record below the header is covered by a row or an error. */
+  /** In line order. Every record below the header that could be a reading is covered by a row or an error. */
   errors: CsvError[];
   /** How each column was read, with the unit that was applied. */
   assignments: ColumnAssignment[];
@@ -23,8 +25,13 @@ export function parseReadingsCsv(text: string, options: CsvOptions): ParsedCsv {
 }
 
 /** The part of `parseReadingsCsv` that depends on `options`, as a task that a screen can run without blocking. */
-export function* parseTable(table: CsvTable, options: CsvOptions): Task<ParsedCsv> {
-  const statedAssignments = options.assignments ?? assignColumns(table);
+export function* parseTable(fileTable: CsvTable, options: CsvOptions): Task<ParsedCsv> {
+  const statedAssignments = options.assignments ?? assignColumns(fileTable, 'pool');
+  const records = removeNonReadings(fileTable.records, statedAssignments);
+  const table = {
+    ...fileTable,
+    records: options.shouldFillDates ? fillDates(records, statedAssignments) : records,
+  };
   const format = inferFormat(table, statedAssignments, options);
   const assignments = statedAssignments.map((assignment) => resolveUnit(assignment, format, options));
   const isRefused = table.errors.some(({ scope }) => scope === 'file');
@@ -33,7 +40,7 @@ export function* parseTable(table: CsvTable, options: CsvOptions): Task<ParsedCs
     : [
         ...table.errors,
         ...checkAssignments(table, statedAssignments),
-        ...checkLeadingYears(table, statedAssignments),
+        ...checkFormat(table, statedAssignments),
       ];
   const rows: CsvRow[] = [];
   if (!errors.some(({ scope }) => scope === 'file')) {

@@ -47,8 +47,8 @@ export function parseClockTime(text: string): TimeOfDay | null {
   const minute = Number(minuteText ?? 0);
   const isUtc = zone === 'z' || zone === 'utc' || zone === 'gmt';
   const utcOffsetMinutes = zone ? parseUtcOffset(isUtc ? 'utc' : zone) : null;
-  // A bare "2" does not say whether it is morning or afternoon.
-  const isComplete = minuteText !== undefined || meridiem !== undefined;
+  // A bare "2" does not say whether it is morning or afternoon, but "14h" does.
+  const isComplete = minuteText !== undefined || meridiem !== undefined || /(h|uhr)$/.test(text);
   if (
     !isComplete ||
     hour > 23 ||

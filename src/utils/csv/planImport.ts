@@ -1,5 +1,6 @@
 import { v5 as createNameBasedId } from 'uuid';
 import type { Clock } from '../platform/ports';
+import { MAX_NOTE_LENGTH } from '../readings/readingSchema';
 import { FUTURE_TOLERANCE_MS } from '../readings/readingTime';
 import { EMPTY_PARAMETER_VALUES, PARAMETER_IDS } from '../records/parameters';
 import type { ParameterValues, Reading, ReadingContent } from '../records/types';
@@ -70,7 +71,7 @@ export function* planImport(rows: CsvRow[], target: ImportTarget): Task<ImportPl
 /** `defaultInitials` applies if the row has none. */
 export function createReadingContent(planned: PlannedReading, defaultInitials: string): ReadingContent {
   const { row, takenAt, utcOffsetMinutes } = planned;
-  const { isDrainVisible, isBackwashed, bounds, note } = row;
+  const { isDrainVisible, isBackwashed, bounds } = row;
   const values = { ...EMPTY_PARAMETER_VALUES };
   for (const parameterId of PARAMETER_IDS) {
     values[parameterId] = row[parameterId];
@@ -80,11 +81,17 @@ export function createReadingContent(planned: PlannedReading, defaultInitials: s
     isDrainVisible,
     isBackwashed,
     bounds,
-    note,
+    note: formatNote(row),
     initials,
     takenAt,
     utcOffsetMinutes,
   });
+}
+
+/** A row without a time is stored at noon, which a printed logbook must not present as the time of the test. */
+function formatNote({ note, hasTime }: CsvRow): string {
+  const markedNote = [note, 'Time not recorded'].filter(Boolean).join(' · ');
+  return hasTime || markedNote.length > MAX_NOTE_LENGTH ? note : markedNote;
 }
 
 /** Earlier versions count too, so that an old export does not bring back a value that was corrected since. */

@@ -2,6 +2,7 @@ import { getLocalDay, getTakenInstant } from '../time/localTime';
 import type { DaySpan } from '../trends/span';
 import { parseTable } from './parseReadingsCsv';
 import { planImport, type ImportPlan, type ImportTarget, type PlannedReading } from './planImport';
+import { countFillableDates } from './readingRecords';
 import { scaleProgress, type Task } from './task';
 import type { ColumnAssignment, CsvError, CsvOptions, CsvTable, Question } from './types';
 
@@ -22,6 +23,8 @@ export interface ImportPreview extends Omit<ImportPlan, 'errors'> {
   /** As in `PreviewOptions`. Undefined while the file names several pools and none is selected. */
   sourcePoolName: string | null | undefined;
   missingInitialsCount: number;
+  /** The rows to which `shouldFillDates` applies. */
+  fillableDateCount: number;
   /** The days of `newReadings`, or null if there are none. */
   span: DaySpan | null;
 }
@@ -50,6 +53,7 @@ export function* previewImport(
     poolNames,
     sourcePoolName,
     missingInitialsCount: plan.newReadings.filter(({ row }) => row.initials === null).length,
+    fillableDateCount: countFillableDates(table.records, assignments),
     span: findSpan(plan.newReadings),
   };
 }

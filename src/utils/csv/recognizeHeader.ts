@@ -1,5 +1,5 @@
 import { PARAMETERS } from '../records/parameters';
-import { MAX_SHORT_CELL_LENGTH, normalizeCell } from './cells';
+import { MAX_SHORT_CELL_LENGTH, normalizeCell, removeAccents } from './cells';
 import { COLUMN_FIELDS, FIELD_ALIASES, FIELD_LABELS, getFieldParameter } from './columnFields';
 import { COLUMN_UNITS, extractUnit, type UnitId } from './columnUnits';
 import type { ColumnField } from './types';
@@ -16,7 +16,7 @@ export interface HeaderMatch extends NameMatch {
 
 const FALLBACK_RANK = 100;
 const FILLER_WORD =
-  /^(water|pool|spa|test|tested|testing|sample|reading|readings|result|results|level|levels|value|measured|residual|available|concentration|inspection|measurement|visit|start|name|number|am|pm|shallow|deep|end|of|in|as|or|deg|degrees|caco3|cl2|dpd\d?|\d+)$/;
+  /^(water|pool|spa|test|tested|testing|sample|reading|readings|result|results|level|levels|value|measured|residual|available|concentration|inspection|measurement|visit|start|name|number|am|pm|before|after|shallow|deep|end|is|the|your|any|of|in|as|or|deg|degrees|caco3|cl2|dpd\d?|\d+)$/;
 /** Marks a column of doses, goals or other units, which must not be read as test results. */
 const NON_RESULT_WORD =
   /\b(add|added|additions?|dosed?|dosage|used|goal|setpoint|air|ambient|outside|oz|lbs?|gal|gallons?|kg|g|ml|l|cups?|tabs|tablets|dh|fh|gpg|mmol|meq|cm|ppb)\b/;
@@ -73,14 +73,11 @@ export function isNonResultLabel(label: string): boolean {
 }
 
 function normalizeHeader(header: string): string {
-  return normalizeCell(
-    header
-      .replace(/\bo([CF])\b/, '°$1')
-      .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
-      .replace(/_/g, ' '),
-  )
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
+  const spacedHeader = header
+    .replace(/\bo([CF])\b/, '°$1')
+    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+    .replace(/_/g, ' ');
+  return removeAccents(normalizeCell(spacedHeader))
     .replace(/\b([a-z])\. ?(?=[a-z]\b)/g, '$1')
     .replace(/(temp|temperature)([fc])$/, '$1 $2');
 }

@@ -5,6 +5,8 @@ import { SAVE_AS_UTF8_ADVICE } from './limits';
 /** Text that starts with apostrophes is escaped too, so that unescaping is exact. */
 const FORMULA_START = /^['\s]*[=+\-@]/;
 const CONTROL_CHARACTER = /[^\t\n -~\u00A0-\uFFFF]/g;
+const SURNAME_FIRST = /^(\p{L}{3,}), (.+)$/u;
+const NAME_WORD = /^(\p{Lu}\p{Ll}|.{3})/u;
 const YES = /^(true|yes|y|1|x|✓|✔\uFE0F?|✅|☑|ok|done|pass|visible|ja|oui|si|sí|wahr|vrai)$/;
 const NO = /^(false|no|n|0|☐|fail|not visible|nein|non|falsch|faux)$/;
 
@@ -30,9 +32,12 @@ export function parseInitialsCell(cell: string): string | null {
   if (/^#?n\/a$/i.test(text)) {
     return null;
   }
-  const firstLetters = (text.normalize('NFC').match(/\p{L}[\p{L}'’]*/gu) ?? []).map((word) => [...word][0]);
-  const candidates = firstLetters.length > 1 ? [firstLetters.join('')] : [text, firstLetters.join('')];
-  const initials = candidates.find(areInitialsValid);
+  const name = text.normalize('NFC').replace(SURNAME_FIRST, '$2 $1');
+  const words = name.match(/\p{L}[\p{L}'’]*/gu) ?? [];
+  const firstLetters = words.map((word) => [...word][0]).join('');
+  // Short words, as in "JM/RK", are initials already.
+  const isName = words.length > 1 && words.some((word) => NAME_WORD.test(word));
+  const initials = (isName ? [firstLetters] : [words.join(''), firstLetters]).find(areInitialsValid);
   return initials && !/\d/.test(text) ? normalizeInitials(initials) : null;
 }
 

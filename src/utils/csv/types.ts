@@ -8,7 +8,7 @@ export type TemperatureUnit = 'fahrenheit' | 'celsius';
 export type Question = 'dateOrder' | 'temperatureUnit';
 
 export type ColumnField =
-  FieldId | 'totalChlorine' | 'date' | 'time' | 'utcOffset' | 'poolName' | 'initials' | 'note';
+  FieldId | 'totalChlorine' | 'date' | 'time' | 'meridiem' | 'utcOffset' | 'poolName' | 'initials' | 'note';
 
 /** A null `field` ignores the column. A null `unit` means that neither the header nor the user stated one. */
 export interface ColumnAssignment {
@@ -21,6 +21,8 @@ export interface CsvOptions {
   units: UnitSystem;
   dateOrder?: DateOrder;
   temperatureUnit?: TemperatureUnit;
+  /** Gives a row that has a time but no date the date of the row above. */
+  shouldFillDates?: boolean;
   /** Replaces the assignments derived from the header, in column order. */
   assignments?: ColumnAssignment[];
 }

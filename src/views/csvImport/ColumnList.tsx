@@ -6,7 +6,12 @@ import { SelectField } from '../../components/SelectField';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
-import { formatAssignment, listAssignmentChoices, listSampleCells } from '../../utils/csv/describeColumns';
+import {
+  formatAssignment,
+  getColumnName,
+  listAssignmentChoices,
+  listSampleCells,
+} from '../../utils/csv/describeColumns';
 import type { ColumnAssignment, CsvTable } from '../../utils/csv/types';
 
 interface ColumnListProps {
@@ -31,7 +36,7 @@ export const ColumnList = memo(function ColumnList({
         {assignments.map((assignment, index) => (
           <ColumnRow
             key={index}
-            name={table.headers[index] || `Column ${index + 1}`}
+            name={getColumnName(table, index)}
             samples={listSampleCells(table, index)}
             assignment={assignment}
             onChange={(newAssignment) => onChange(index, newAssignment)}

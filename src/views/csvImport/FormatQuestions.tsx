@@ -1,7 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
+import { ListGroup } from '../../components/ListGroup';
 import { OptionCard } from '../../components/OptionCard';
 import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
+import { SwitchRow } from '../../components/SwitchRow';
 import {
   describeDateOrders,
   describeTemperatureUnits,
@@ -9,6 +11,7 @@ import {
 } from '../../utils/csv/describeQuestions';
 import type { ImportPreview } from '../../utils/csv/previewImport';
 import type { CsvTable } from '../../utils/csv/types';
+import { formatCount } from '../../utils/text';
 import type { Answers } from './useImportPreview';
 
 interface FormatQuestionsProps {
@@ -23,7 +26,7 @@ interface FormatQuestionsProps {
  * from the answer about dates, so it stands above that one, where it is seen without scrolling.
  */
 export function FormatQuestions({ table, preview, answers, onChange }: FormatQuestionsProps): ReactElement {
-  const { assignments, openQuestions } = preview;
+  const { assignments, openQuestions, fillableDateCount } = preview;
   const isDateAsked = openQuestions.includes('dateOrder') || answers.dateOrder !== undefined;
   const isTemperatureAsked =
     openQuestions.includes('temperatureUnit') || answers.temperatureUnit !== undefined;
@@ -60,6 +63,16 @@ export function FormatQuestions({ table, preview, answers, onChange }: FormatQue
           value={answers.dateOrder}
           onChange={(dateOrder) => onChange({ dateOrder })}
         />
+      )}
+      {fillableDateCount > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title="Use the date of the row above"
+            subtitle={`For ${formatCount(fillableDateCount, 'row')} with a time but no date`}
+            value={answers.shouldFillDates ?? false}
+            onChange={(shouldFillDates) => onChange({ shouldFillDates })}
+          />
+        </ListGroup>
       )}
     </>
   );

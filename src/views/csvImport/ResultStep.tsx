@@ -20,6 +20,7 @@ interface ResultStepProps {
   pool: Pool;
   fileName: string;
   onRetry: () => void;
+  onImportMore: () => void;
 }
 
 export function ResultStep(props: ResultStepProps): ReactElement {
@@ -63,10 +64,11 @@ function UnfinishedImport({ run, pool, fileName, onRetry }: ResultStepProps): Re
   );
 }
 
-function FinishedImport({ run, pool, fileName }: ResultStepProps): ReactElement {
+function FinishedImport({ run, pool, fileName, onImportMore }: ResultStepProps): ReactElement {
   const navigation = useNavigation<RootScreenProps<'CsvImport'>['navigation']>();
   const { preview, savedCount } = run;
   const span = preview.span ?? undefined;
+  const hasOtherReadings = typeof preview.sourcePoolName === 'string' || preview.fileErrors.length > 0;
   return (
     <Screen
       title="Import finished"
@@ -94,6 +96,9 @@ function FinishedImport({ run, pool, fileName }: ResultStepProps): ReactElement 
         title="Saved on this phone"
         message="They are marked as imported, and sync to your other devices whenever you’re online."
       />
+      {hasOtherReadings && (
+        <Button label="Import more from this file" variant="tonal" onPress={onImportMore} />
+      )}
       <InvalidRows errors={preview.rowErrors} />
     </Screen>
   );

@@ -20,6 +20,7 @@ import { FormatQuestions } from './FormatQuestions';
 import { InvalidRows } from './InvalidRows';
 import { PreviewHero } from './PreviewHero';
 import { ResultStep } from './ResultStep';
+import { SkippedColumnsNotice } from './SkippedColumnsNotice';
 import { SourcePoolQuestion } from './SourcePoolQuestion';
 import { useImportPreview } from './useImportPreview';
 import { useImportRun } from './useImportRun';
@@ -39,7 +40,7 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
     pool,
     units,
   );
-  const [run, startImport] = useImportRun(pool.id);
+  const { run, startImport, clearRun } = useImportRun(pool.id);
   const [initials, setInitials] = useState(useAppSelector(selectInitials));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const initialsRef = useRef<TextInput>(null);
@@ -51,6 +52,10 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
         pool={pool}
         fileName={fileName}
         onRetry={() => startImport(run.preview, run.initials)}
+        onImportMore={() => {
+          retry();
+          clearRun();
+        }}
       />
     );
   }
@@ -111,6 +116,7 @@ export function ReviewStep({ file, pool, units, poolField, onChangeFile }: Revie
           ))}
           <SourcePoolQuestion preview={preview} poolName={pool.name} onChange={changeAnswers} />
           <FormatQuestions table={table} preview={preview} answers={answers} onChange={changeAnswers} />
+          {newCount > 0 && <SkippedColumnsNotice table={table} assignments={preview.assignments} />}
           {missingInitialsCount > 0 && (
             <InitialsField
               ref={initialsRef}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useIsFirstSync } from '../../hooks/useIsFirstSync';
 import { useTaskResult } from '../../hooks/useTaskResult';
@@ -9,7 +9,10 @@ import type { TaskControls } from '../../utils/csv/task';
 import type { ColumnAssignment, CsvTable } from '../../utils/csv/types';
 import type { Pool, UnitSystem } from '../../utils/records/types';
 
-export type Answers = Pick<PreviewOptions, 'dateOrder' | 'temperatureUnit' | 'sourcePoolName'>;
+export type Answers = Pick<
+  PreviewOptions,
+  'dateOrder' | 'temperatureUnit' | 'shouldFillDates' | 'sourcePoolName'
+>;
 
 interface ImportPreviewState {
   status: 'running' | 'ready' | 'error';
@@ -22,9 +25,15 @@ interface ImportPreviewState {
 }
 
 /** Recomputes the preview after each answer, column change or change of pool. */
-export function useImportPreview(table: CsvTable, { id, name }: Pool, units: UnitSystem): ImportPreviewState {
+export function useImportPreview(
+  table: CsvTable,
+  { id, name, kind }: Pool,
+  units: UnitSystem,
+): ImportPreviewState {
   const dispatch = useAppDispatch();
-  const [assignments, setAssignments] = useState(() => assignColumns(table));
+  const defaultAssignments = useMemo(() => assignColumns(table, kind), [table, kind]);
+  const [chosenAssignments, setChosenAssignments] = useState<ColumnAssignment[] | null>(null);
+  const assignments = chosenAssignments ?? defaultAssignments;
   const [answers, setAnswers] = useState<Answers>({});
   const [answeredPoolId, setAnsweredPoolId] = useState(id);
   if (answeredPoolId !== id) {
@@ -49,7 +58,7 @@ export function useImportPreview(table: CsvTable, { id, name }: Pool, units: Uni
   );
   const changeColumn = useCallback(
     (columnIndex: number, assignment: ColumnAssignment) => {
-      setAssignments((current) => reassignColumn(current, columnIndex, assignment));
+      setChosenAssignments(reassignColumn(assignments, columnIndex, assignment));
       // An answer describes the column that it was given for.
       if (assignment.field === 'date') {
         changeAnswers({ dateOrder: undefined });
@@ -57,7 +66,7 @@ export function useImportPreview(table: CsvTable, { id, name }: Pool, units: Uni
         changeAnswers({ temperatureUnit: undefined });
       }
     },
-    [changeAnswers],
+    [assignments, changeAnswers],
   );
 
   return { ...task, preview: result, answers, changeAnswers, changeColumn };

@@ -13,10 +13,15 @@ export interface ImportRun {
   savedCount: number;
 }
 
-/** Returns the import that was started, or null, and a function that starts or resumes one. */
-export function useImportRun(
-  poolId: string,
-): [ImportRun | null, (preview: ImportPreview, initials: string) => void] {
+interface ImportRunState {
+  /** Null until an import is started. */
+  run: ImportRun | null;
+  /** Also resumes a failed import. */
+  startImport: (preview: ImportPreview, initials: string) => void;
+  clearRun: () => void;
+}
+
+export function useImportRun(poolId: string): ImportRunState {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [run, setRun] = useState<ImportRun | null>(null);
@@ -36,5 +41,5 @@ export function useImportRun(
     }
   });
 
-  return [run, action.run];
+  return { run, startImport: action.run, clearRun: () => setRun(null) };
 }

@@ -17,6 +17,9 @@ describe('date formats', () => {
     ['22-Aug-25', '2025-08-22T12:00'],
     ['Friday, August 22nd, 2025 at 9:40\u202FPM', '2025-08-22T21:40'],
     ['Sept. 3, 2025', '2025-09-03T12:00'],
+    ['Mo, 14.07.2025', '2025-07-14T12:00'],
+    ['3. März 2025', '2025-03-03T12:00'],
+    ['lundi 14 juil. 2025', '2025-07-14T12:00'],
     ['29/02/2024', '2024-02-29T12:00'],
     ['45891', '2025-08-22T12:00'],
     ['45891.402777778', '2025-08-22T09:40'],
@@ -30,6 +33,7 @@ describe('date formats', () => {
     '31/31/2025',
     '8/22',
     'Aug 22',
+    '3 jui 2025',
     '0025-08-22',
     '2025-08-22 25:00',
     '7',
@@ -55,6 +59,7 @@ describe('time column', () => {
     ['12:00 AM', '00:00'],
     ['0940', '09:40'],
     ['17h05', '17:05'],
+    ['14h', '14:00'],
     ['Noon', '12:00'],
     ['0.75', '18:00'],
     ['1899-12-30 09:40:00', '09:40'],
@@ -62,8 +67,28 @@ describe('time column', () => {
     expect(parseCell('Time', time).row?.localTime).toBe(`2025-07-07T${expected}`);
   });
 
-  it.each(['2', '9:60', '13:00 AM', 'morning'])('rejects "%s"', (time) => {
+  it.each(['2', '9:60', '13:00 AM', 'lunch'])('rejects "%s"', (time) => {
     expect(parseCell('Time', time).error?.message).toContain('is not a time of day');
+  });
+
+  it.each(['AM/PM', ''])('takes AM and PM from the next column, named "%s"', (header) => {
+    const { rows } = parseLines([`Date,Time,${header},pH`, '2025-07-07,4:00,PM,7.4']);
+
+    expect(rows).toMatchObject([{ localTime: '2025-07-07T16:00' }]);
+  });
+
+  it('keeps a part of the day as a note', () => {
+    expect(parseCell('Time', 'Morning').row).toMatchObject({ hasTime: false, note: 'Morning' });
+  });
+
+  it('reports afternoon hours without AM or PM', () => {
+    const { errors } = parseLines(['Date,Time,pH', '2025-07-07,9:00,7.4', '2025-07-07,1:00,7.4']);
+
+    expect(errors).toMatchObject([{ scope: 'column', message: expect.stringContaining('1:00 AM') }]);
+  });
+
+  it('accepts a night hour among 24-hour times', () => {
+    expect(parseLines(['Date,Time,pH', '2025-07-07,1:00,7.4', '2025-07-07,13:00,7.4']).errors).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
-import { reassignColumn } from '../../../src/utils/csv/assignColumns';
+import { assignColumns, reassignColumn } from '../../../src/utils/csv/assignColumns';
 import { FILE_REFUSALS, MAX_FILE_BYTES, MAX_ROW_COUNT } from '../../../src/utils/csv/limits';
 import { parseReadingsCsv } from '../../../src/utils/csv/parseReadingsCsv';
+import { readTable } from '../../../src/utils/csv/readTable';
 import { parseLines, readCsvFixture } from './parseHelpers';
 
 describe('sample files', () => {
@@ -51,6 +52,13 @@ describe('layout', () => {
     ['a separator hint', 'sep=;\nDate;pH;FC\n2025-07-07;7,4;2'],
     ['spaces before quoted cells', 'Date, Weather, pH, FC\n2025-07-07, "Hot, dry", 7.4, 2'],
     ['export details above the header', 'Date,2025-08-01\nPool,Main\n\nDate,pH,FC\n2025-07-07,7.4,2'],
+    [
+      'a row of details above the header',
+      'Pool:,Main,Date:,July,By:,JM,Site:,Roof\nDate,pH,FC\n2025-07-07,7.4,2',
+    ],
+    ['a row of targets', 'Date,pH,FC\nIdeal,7.2-7.8,2-4\n2025-07-07,7.4,2'],
+    ['a month title', 'Date,pH,FC\nJuly 2025,,\n2025-07-07,7.4,2'],
+    ['totals and a footer', 'Date,pH,FC\n2025-07-07,7.4,2\nAverage,7.4,2\nSignature: ____,,'],
     ['a row of dashes', 'Date,pH,FC\n,-,-\n2025-07-07,7.4,2'],
     ['a repeated header', 'Date,pH,FC\nDATE,PH,FC\n2025-07-07,7.4,2'],
     ['trailing separators', 'Date,pH,FC\n2025-07-07,7.4,2,,\n,,,,'],
@@ -109,6 +117,25 @@ describe('layout', () => {
     expect(errors).toMatchObject([{ scope: 'column', message: expect.stringContaining('“pH PM”') }]);
   });
 
+  it('reports text between readings, which may start another pool', () => {
+    expect(parseLines(['Date,pH', '2025-07-07,7.4', 'Spa', '2025-07-07,7.6']).errors).toMatchObject([
+      { line: 3 },
+    ]);
+  });
+
+  it('does not take a first row without a leading digit for units', () => {
+    expect(parseLines(['Date,CYA', 'Jul 3 2025,<30 ppm', 'Jul 4 2025,40']).rows).toHaveLength(2);
+  });
+
+  it.each([
+    ['above', [',,Chemicals added,', 'Date,pH,Calcium,Stabilizer,Initials']],
+    ['in', ['Date,pH,Chemicals added,,Initials', ',,Calcium,Stabilizer,']],
+  ])('does not read doses as results, with their group name %s the header', (_name, headerLines) => {
+    const { rows } = parseLines([...headerLines, '2025-07-07,7.4,5,4,JM']);
+
+    expect(rows).toMatchObject([{ ph: 7.4, ch: null, cya: null, initials: 'JM' }]);
+  });
+
   it('gives each row its pool', () => {
     const { rows } = parseLines(['Pool,Date,pH', 'Main,2025-07-07,7.4', 'Spa,2025-07-07,7.6']);
 
@@ -134,6 +161,21 @@ describe('column assignments', () => {
 
     expect(assignments.map(({ field }) => field)).toEqual(['date', null, 'fc']);
     expect(parseLines(lines, { assignments }).rows).toMatchObject([{ fc: 2 }]);
+  });
+
+  it.each([
+    ['pool', ['date', 'ph', null, null]],
+    ['spa', ['date', null, 'ph', 'tempF']],
+  ] as const)('takes only the %s columns from a sheet of a pool and a spa', (poolKind, expected) => {
+    const table = readTable('Date,pH,Spa pH,Spa temp\n2025-07-07,7.4,7.6,102');
+
+    expect(assignColumns(table, poolKind).map(({ field }) => field)).toEqual(expected);
+  });
+
+  it('keeps every column that is named as notes', () => {
+    const { rows } = parseLines(['Date,pH,Notes,Corrective action', '2025-07-07,7.9,Cloudy,Acid']);
+
+    expect(rows).toMatchObject([{ note: 'Cloudy\nAcid' }]);
   });
 
   it('joins several columns of notes', () => {

@@ -96,3 +96,9 @@ describe('times', () => {
     expect(planLines(['2027-03-14,7.4'], { readings, nowMs: NOW_MS + 60_000 }).newReadings).toEqual([]);
   });
 });
+
+it('marks a reading whose row has no time', () => {
+  const readings = importLines(['2026-01-05,7.4', '2026-01-06 12:00,7.4']);
+
+  expect(readings.map(({ note }) => note)).toEqual(['Time not recorded', '']);
+});

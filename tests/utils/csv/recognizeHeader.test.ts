@@ -28,6 +28,9 @@ it.each([
   ['Date/Time', 'date', null],
   ['INSPECTION_DATE', 'date', null],
   ['Time (24h)', 'time', null],
+  ['Gebundenes Chlor (mg/l)', 'cc', 'ppm'],
+  ['Température de l’eau (°C)', 'tempF', 'celsius'],
+  ['Is the main drain visible?', 'isDrainVisible', null],
   ['Tested by', 'initials', null],
 ])('reads "%s" as %s in %s', (header, field, unit) => {
   expect(recognizeHeader(header)).toMatchObject({ field, unit });

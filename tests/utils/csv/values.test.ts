@@ -15,6 +15,7 @@ describe('test results', () => {
     ['FC', '2.5E+00', { fc: 2.5 }],
     ['FC', '2.5 mg/L', { fc: 2.5 }],
     ['FC', 'N/A', { fc: null }],
+    ['CC', '#VALUE!', { cc: null }],
     ['FC', '—', { fc: null }],
     ['CYA', '< 30 ppm', { cya: 30, bounds: { cya: 'below' } }],
     ['CYA', '100+', { cya: 100, bounds: { cya: 'above' } }],
@@ -41,6 +42,13 @@ describe('test results', () => {
     ['Backwashed', 'soon', 'Filter backwashed “soon” is not Yes or No.'],
   ])('rejects %s "%s"', (header, cell, message) => {
     expect(parseCell(header, cell)).toEqual({ row: undefined, error: { scope: 'row', line: 2, message } });
+  });
+
+  it('does not read a salt meter’s 3.2 as ppm', () => {
+    expect(parseCell('Salt', '3.2')).toMatchObject({
+      row: undefined,
+      error: { message: expect.stringContaining('Salt (ppt)') },
+    });
   });
 
   it('reads flow without a unit in the given unit system', () => {
@@ -114,6 +122,8 @@ describe('text', () => {
   it.each([
     ['j.m.', 'JM'],
     ['Pool staff', 'PS'],
+    ['Staff, Pool', 'PS'],
+    ['JM/RK', 'JMRK'],
     ['Lifeguard', 'L'],
     ['E\u0301M', 'ÉM'],
     ['NA', 'NA'],

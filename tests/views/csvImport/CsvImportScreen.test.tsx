@@ -122,6 +122,15 @@ describe('a file of several pools', () => {
     expect(await confirmImport(device, 'Import 1 reading')).toMatchObject([{ ph: 7.6 }]);
   });
 
+  it('returns to the review for the rows of another pool', async () => {
+    const device = await openLines(listLines('Main pool'));
+    await confirmImport(device, 'Import 1 reading');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Import more from this file' }));
+
+    expect(await screen.findByText('1 already present')).toBeOnTheScreen();
+  });
+
   it('forgets the chosen rows when the receiving pool changes', async () => {
     const device = await createStoreWithPool();
     const spaFields = { name: 'Spa', kind: 'spa', volumeGallons: 400, surface: 'plaster' } as const;
@@ -134,6 +143,24 @@ describe('a file of several pools', () => {
 
     expect(await confirmImport(device, 'Import 1 reading', spa.id)).toMatchObject([{ ph: 7.6 }]);
   });
+});
+
+it('takes a missing date from the row above on request', async () => {
+  const device = await openLines(['Date,Time,pH,By', '2025-07-07,08:00,7.4,JM', ',16:00,7.6,JM']);
+
+  fireEvent.press(await screen.findByRole('switch', { name: /Use the date of the row above/ }));
+
+  expect(await confirmImport(device, 'Import 2 readings')).toMatchObject([
+    { takenAt: '2025-07-07T08:00:00.000Z' },
+    { takenAt: '2025-07-07T16:00:00.000Z' },
+  ]);
+});
+
+it('names the skipped columns that have values', async () => {
+  await openLines(['Date,Sanitizer,Weather,pH', '2025-07-07,3,,7.4']);
+
+  expect(await screen.findByText('1 column skipped')).toBeOnTheScreen();
+  expect(screen.getByText(/^Sanitizer\. /)).toBeOnTheScreen();
 });
 
 it('warns when the file names another pool', async () => {
