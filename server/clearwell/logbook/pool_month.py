@@ -23,7 +23,7 @@ def build_pool_month(records: PoolRecords, month: date, options: DisplayOptions)
     return PoolMonth(
         name=pool.name,
         details=" · ".join(details),
-        summary=_describe_days(days),
+        summary=" · ".join([*_describe_partial_month(days, month), _describe_days(days)]),
         columns=[formatter.column for formatter in formatters],
         # A month without readings says so once, not once a day.
         days=[_add_untested_day_row(day) for day in days] if records.readings else days,
@@ -74,6 +74,15 @@ def _add_untested_day_row(day: Day) -> Day:
     else:
         return day
     return Day(day.label, day.status, [Row("", "", [Remark("audit", text)]), *day.rows])
+
+
+def _describe_partial_month(days: list[Day], month: date) -> list[str]:
+    """Returns the span of the counted days as one text, or no text if they are the whole month."""
+    day_numbers = [number for number, day in enumerate(days, start=1) if day.status != "notDue"]
+    if len(day_numbers) in (0, len(days)):
+        return []
+    start = f"{month:%b} {day_numbers[0]}"
+    return [start if len(day_numbers) == 1 else f"{start}–{day_numbers[-1]}"]
 
 
 def _describe_days(days: list[Day]) -> str:

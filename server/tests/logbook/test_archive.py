@@ -43,7 +43,7 @@ def test_mails_the_pdf_of_last_month_to_the_owner(reading, run_archive_job):
     (attachment,) = message.iter_attachments()
     assert message["Subject"] == "Harbor Hotel: logbook for March 2027"
     assert attachment.get_filename() == "Harbor Hotel 2027-03.pdf"
-    assert "Tested 1 of 19 days" in read_pdf_pages(attachment.get_content())[0]
+    assert "Mar 13–31 · Tested 1 of 19 days" in read_pdf_pages(attachment.get_content())[0]
 
 
 def test_waits_until_the_month_has_ended_in_every_zone(reading, run_archive_job):

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { usePlatform } from '../../hooks/usePlatform';
 import { CHART_HEIGHT, type ChartLayout } from '../../utils/trends/chartLayout';
 import type { Interval, Metric } from '../../utils/trends/metrics';
 import { listTimeTicks } from '../../utils/trends/span';
@@ -20,6 +21,7 @@ interface ChartAxesProps {
 /** The target band, the grid and the labels of both axes. */
 export function ChartAxes({ layout, metric, timeDomain }: ChartAxesProps): ReactElement {
   const colors = useColors();
+  const uses24HourClock = usePlatform().locale.uses24HourClock();
   const { plot, axis, scaleTime, scaleValue } = layout;
   const { band } = metric;
   const plotWidth = plot.right - plot.left;
@@ -48,11 +50,13 @@ export function ChartAxes({ layout, metric, timeDomain }: ChartAxesProps): React
           </G>
         );
       })}
-      {listTimeTicks(timeDomain, Math.floor(plotWidth / TIME_LABEL_WIDTH)).map(({ x, label }) => (
-        <SvgText key={x} x={scaleTime(x)} y={CHART_HEIGHT - 4} textAnchor="middle" {...labelProps}>
-          {label}
-        </SvgText>
-      ))}
+      {listTimeTicks(timeDomain, Math.floor(plotWidth / TIME_LABEL_WIDTH), uses24HourClock).map(
+        ({ x, label }) => (
+          <SvgText key={x} x={scaleTime(x)} y={CHART_HEIGHT - 4} textAnchor="middle" {...labelProps}>
+            {label}
+          </SvgText>
+        ),
+      )}
     </G>
   );
 }

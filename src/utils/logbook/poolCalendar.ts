@@ -13,6 +13,11 @@ export function hasRecordsBefore({ months }: PoolSummary, month: string): boolea
   return months[0] !== undefined && months[0] < month;
 }
 
+/** Returns the last month with records before `month`, or else the first one after it. */
+export function findNearestMonth({ months }: PoolSummary, month: string): string | undefined {
+  return months.filter((other) => other < month).pop() ?? months.find((other) => other > month);
+}
+
 /** Returns the months from `lastMonth` back to `firstMonth`, as `YYYY-MM`. */
 export function listMonthsDescending(firstMonth: string, lastMonth: string): string[] {
   const months: string[] = [];

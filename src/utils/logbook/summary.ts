@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { formatCount } from '../text';
 import { formatShare } from '../trends/share';
 import type { DayStatus, PoolMonth } from './types';
@@ -19,13 +20,25 @@ export function describeTestedDays(poolMonth: PoolMonth, isInProgress = false): 
   return closedDayCount > 0 ? `${text} · closed ${formatCount(closedDayCount, 'day')}` : text;
 }
 
-/** Returns "Tested 30 of 31 days · 95% of readings on target". */
+/** Returns "Mar 20–31" if the figures cover only part of the month, or else null. */
+function describePartialMonth({ days }: PoolMonth): string | null {
+  const countedDays = days.filter(({ status }) => status !== 'notDue');
+  const [first, last] = [countedDays[0], countedDays[countedDays.length - 1]];
+  if (!first || !last || countedDays.length === days.length) {
+    return null;
+  }
+  const start = moment.utc(first.day).format('MMM D');
+  return first === last ? start : `${start}–${moment.utc(last.day).date()}`;
+}
+
+/** Returns "Tested 30 of 31 days · 95% of readings on target", after the days counted if those are not all. */
 export function describePoolMonth(poolMonth: PoolMonth): string {
   const { readingCount, onTargetReadingCount } = poolMonth;
-  const text = describeTestedDays(poolMonth);
-  return readingCount > 0
-    ? `${text} · ${formatShare(onTargetReadingCount, readingCount)} of readings on target`
-    : text;
+  const shareText =
+    readingCount > 0 && `${formatShare(onTargetReadingCount, readingCount)} of readings on target`;
+  return [describePartialMonth(poolMonth), describeTestedDays(poolMonth), shareText]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 const DAY_STATUS_LABELS: [DayStatus, string][] = [

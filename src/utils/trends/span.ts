@@ -31,11 +31,13 @@ const MAX_WEEKDAY_TICK_COUNT = 7;
 const MIN_DAYS_FOR_MONTH_LABELS = 200;
 
 /** Returns at most `maxDateCount` evenly spaced labels, or one weekday for each day of a short span. */
-export function listTimeTicks(domain: Interval, maxDateCount: number): TimeTick[] {
+export function listTimeTicks(domain: Interval, maxDateCount: number, uses24HourClock: boolean): TimeTick[] {
   const dayCount = (domain.max - domain.min) / DAY_MS;
   const createTick = (x: number, format: string) => ({ x, label: moment.utc(x).format(format) });
   if (dayCount === 1) {
-    return [0.25, 0.5, 0.75].map((fraction) => createTick(domain.min + fraction * DAY_MS, 'h A'));
+    return [0.25, 0.5, 0.75].map((fraction) =>
+      createTick(domain.min + fraction * DAY_MS, uses24HourClock ? 'HH:mm' : 'h A'),
+    );
   }
   const hasWeekdays = dayCount <= MAX_WEEKDAY_TICK_COUNT && maxDateCount >= 3;
   const stepDays = hasWeekdays ? 1 : Math.ceil(dayCount / maxDateCount);

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { MonthStrip } from '../../components/logbook/MonthStrip';
@@ -32,6 +32,7 @@ export function MonthCard({
   poolMonth,
   onMonthChange,
 }: MonthCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const earliestMonth = firstMonth !== undefined && firstMonth < month ? firstMonth : month;
   const latestMonth = month > currentMonth ? month : currentMonth;
   const options = useMemo(
@@ -55,15 +56,6 @@ export function MonthCard({
             value={month}
             onChange={onMonthChange}
           />
-          <Text
-            variant="caption"
-            color="textMuted"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.summary}
-          >
-            {poolMonth ? describeTestedDays(poolMonth, month === currentMonth) : ' '}
-          </Text>
         </Column>
         <IconButton
           icon={ChevronRight}
@@ -72,6 +64,15 @@ export function MonthCard({
           onPress={() => onMonthChange(addMonths(month, 1))}
         />
       </Row>
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={fontScale <= 1 && styles.raisedSummary}
+      >
+        {poolMonth ? describeTestedDays(poolMonth, month === currentMonth) : ' '}
+      </Text>
       <MonthStrip poolMonth={poolMonth} />
     </Card>
   );
@@ -79,6 +80,6 @@ export function MonthCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingTop: 2, paddingBottom: SPACING.md },
-  // Overlaps the blank part of the month picker's touch target.
-  summary: { marginTop: -10, pointerEvents: 'none' },
+  // Overlaps the blank part of the month picker's touch target, which larger text fills.
+  raisedSummary: { marginTop: -18, pointerEvents: 'none' },
 });

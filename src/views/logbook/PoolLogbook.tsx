@@ -1,6 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
@@ -14,7 +15,7 @@ import { usePlatform } from '../../hooks/usePlatform';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { usePoolRecords } from '../../hooks/usePoolRecords';
 import { buildPoolMonth } from '../../utils/logbook/buildPoolMonth';
-import { hasRecordsBefore } from '../../utils/logbook/poolCalendar';
+import { findNearestMonth, hasRecordsBefore } from '../../utils/logbook/poolCalendar';
 import { NO_READINGS_TEXT } from '../../utils/logbook/summary';
 import type { Pool } from '../../utils/records/types';
 import { formatMonth } from '../../utils/time/formatTime';
@@ -50,6 +51,7 @@ export function PoolLogbook({
     [status, pool, ranges, records, month, today, hasEarlierRecords, units, uses24HourClock],
   );
 
+  const nearestMonth = findNearestMonth(summary, month);
   const header = (
     <Column style={styles.header}>
       <MonthCard
@@ -71,8 +73,16 @@ export function PoolLogbook({
         <EmptyState
           icon={CalendarX}
           title={NO_READINGS_TEXT}
-          message={`${pool.name} has no readings in ${formatMonth(month)}. Choose another month or pool.`}
-        />
+          message={`${pool.name} has no readings in ${formatMonth(month)}.`}
+        >
+          {nearestMonth !== undefined && (
+            <Button
+              label={`Show ${formatMonth(nearestMonth)}`}
+              variant="tonal"
+              onPress={() => onMonthChange(nearestMonth)}
+            />
+          )}
+        </EmptyState>
       )}
     </Column>
   );

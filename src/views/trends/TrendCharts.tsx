@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { memo, type ReactElement, useMemo } from 'react';
-import { Button } from '../../components/Button';
 import { TrendCard } from '../../components/charts/TrendCard';
 import type { TrendChartProps } from '../../components/charts/TrendChart';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,6 +18,7 @@ import {
 } from '../../utils/trends/series';
 import { type DaySpan, getTimeDomain } from '../../utils/trends/span';
 import { ChartLegend } from './ChartLegend';
+import { NoReadingsState } from './NoReadingsState';
 
 const CARD_HEIGHT = 226;
 
@@ -27,12 +26,14 @@ interface TrendChartsProps {
   context: PoolContext;
   metricIds: MetricId[];
   span: DaySpan;
+  onSpanChange: (span: DaySpan) => void;
 }
 
 export function TrendCharts({
   context,
   metricIds,
   span: { fromDay, toDay },
+  onSpanChange,
 }: TrendChartsProps): ReactElement {
   const { pool, ranges, units } = context;
   const openReading = useOpenReading();
@@ -53,7 +54,7 @@ export function TrendCharts({
     return <ReadErrorState onRetry={retry} />;
   }
   if (chartData.timedReadings.length === 0) {
-    return <NoReadingsState context={context} />;
+    return <NoReadingsState context={context} onSpanChange={onSpanChange} />;
   }
   if (metricIds.length === 0) {
     return (
@@ -98,21 +99,3 @@ const MetricCard = memo(function MetricCard({
     <TrendCard {...chartProps} series={buildSeries(timedReadings, createMetric(metricId, ranges, units))} />
   );
 });
-
-function NoReadingsState({ context: { pool, role, summary } }: { context: PoolContext }): ReactElement {
-  const navigation = useNavigation();
-  const message = summary.latestReading
-    ? 'Choose a longer range to see earlier readings.'
-    : 'Charts appear with this pool’s first reading.';
-  return (
-    <EmptyState icon={ChartLine} title="No readings in this range" message={message}>
-      {role !== 'viewer' && (
-        <Button
-          label="Log reading"
-          variant="tonal"
-          onPress={() => navigation.navigate('ReadingEntry', { poolId: pool.id })}
-        />
-      )}
-    </EmptyState>
-  );
-}

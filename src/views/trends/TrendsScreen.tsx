@@ -47,7 +47,12 @@ export function TrendsScreen({ route }: TabScreenProps<'Trends'>): ReactElement 
       <SpanControl selection={spanSelection} />
       <MetricChips metricIds={metricIds} selectedIds={selectedMetricIds} onChange={setChosenMetricIds} />
       <FirstSyncNotice propertyId={context.property.id} />
-      <TrendCharts context={context} metricIds={selectedMetricIds} span={spanSelection.span} />
+      <TrendCharts
+        context={context}
+        metricIds={selectedMetricIds}
+        span={spanSelection.span}
+        onSpanChange={spanSelection.setCustomSpan}
+      />
     </Screen>
   );
 }

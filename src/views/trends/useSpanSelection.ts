@@ -45,6 +45,6 @@ export function useSpanSelection(
         ? (choice.customSpan ?? getRecentSpan(today, INITIAL_CUSTOM_DAY_COUNT))
         : getRecentSpan(today, Number(choice.preset)),
     setPreset: (preset) => setChoice({ ...choice, preset }),
-    setCustomSpan: (customSpan) => setChoice({ ...choice, customSpan }),
+    setCustomSpan: (customSpan) => setChoice({ ...choice, preset: 'custom', customSpan }),
   };
 }

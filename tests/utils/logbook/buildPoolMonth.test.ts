@@ -137,7 +137,7 @@ describe('days without a test', () => {
       ['No test recorded', 'Reopened'],
     ]);
     expect(describePoolMonth(poolMonth)).toBe(
-      'Tested 1 of 2 days · closed 2 days · 100% of readings on target',
+      'Mar 1–4 · Tested 1 of 2 days · closed 2 days · 100% of readings on target',
     );
   });
 

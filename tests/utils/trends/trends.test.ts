@@ -161,9 +161,15 @@ describe('time axis', () => {
     [30, ['Feb 16', 'Feb 22', 'Feb 28', 'Mar 6', 'Mar 12']],
     [1096, ['Jul ’24', 'Feb ’25', 'Sep ’25', 'Apr ’26', 'Nov ’26']],
   ])('labels %i days', (dayCount, expected) => {
-    const ticks = listTimeTicks(getTimeDomain(getRecentSpan('2027-03-14', dayCount)), 5);
+    const ticks = listTimeTicks(getTimeDomain(getRecentSpan('2027-03-14', dayCount)), 5, false);
 
     expect(ticks.map(({ label }) => label)).toEqual(expected);
+  });
+
+  it('labels one day in the 24-hour clock', () => {
+    const ticks = listTimeTicks(getTimeDomain(getRecentSpan('2027-03-14', 1)), 5, true);
+
+    expect(ticks.map(({ label }) => label)).toEqual(['06:00', '12:00', '18:00']);
   });
 });
 

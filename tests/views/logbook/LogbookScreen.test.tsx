@@ -38,6 +38,14 @@ describe('table', () => {
     expect(screen.getByLabelText('Sat 13, No test recorded')).toBeOnTheScreen();
   });
 
+  it('leads from an empty month to the last one with readings', async () => {
+    await openLogbook({ readings: [{ takenAt: '2025-07-31T12:00:00.000Z', ph: 7.4 }] });
+
+    await pressButton('Show July 2025');
+
+    expect(await screen.findByText('Tested 1 of 1 day')).toBeOnTheScreen();
+  });
+
   it('opens the reading of a row', async () => {
     const { navigation, readings } = await openLogbook();
 

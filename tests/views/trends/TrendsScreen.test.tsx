@@ -45,6 +45,14 @@ it('includes earlier readings in a longer range', async () => {
   expect(await findChart(/^pH chart\. 3 readings/)).toBeOnTheScreen();
 });
 
+it('leads from an empty range to the latest readings', async () => {
+  await openTrends({ readings: [{ takenAt: '2025-07-07T12:00:00.000Z', ph: 7.4 }] });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show latest readings' }));
+
+  expect(await findChart(/^pH chart\. 1 reading /)).toBeOnTheScreen();
+});
+
 it('limits the charts to a custom span', async () => {
   await openTrends();
   fireEvent.press(screen.getByRole('radio', { name: 'Custom' }));

@@ -24,7 +24,9 @@ FOOTER_HEIGHT = 18
 SIGNATURE_HEIGHT = 44
 # Each label with the start and the end of its line, as fractions of the page's width.
 SIGNATURE_FIELDS = [("Operator signature", 0, 0.47), ("Printed name", 0.5, 0.81), ("Date", 0.84, 1)]
-LEGEND = "Concentrations in ppm. ↓ below target, ↑ above target. < and > are beyond the test kit’s range."
+LEGEND = (
+    "Concentrations in ppm. ↓ below, ↑ above the current target. < and > are beyond the test kit’s range."
+)
 
 # ReportLab's fonts are global, and embedding one moves a read position that all threads share.
 _render_lock = Lock()

@@ -22,7 +22,7 @@ const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; 
 const EMPTY_MONTH = `<p class="empty">${NO_READINGS_TEXT}</p>`;
 const SIGNATURE = '<div class="signature"><p>Operator signature</p><p>Printed name</p><p>Date</p></div>';
 const LEGEND =
-  'Concentrations in ppm. ↓ below target, ↑ above target. &lt; and &gt; are beyond the test kit’s range.';
+  'Concentrations in ppm. ↓ below, ↑ above the current target. &lt; and &gt; are beyond the test kit’s range.';
 
 /** Mirrors the sizes of `header`, `.pool` and `.empty` in the style sheet. Long names wrap. */
 function estimateHeadingHeights(

@@ -28,8 +28,8 @@ h1{font-size:28px;line-height:34px;letter-spacing:-.02em}
 header.continued{padding-bottom:5px;border-bottom-width:2px}
 .continued h1,.continued .month{font-size:14px;line-height:18px;letter-spacing:0}
 .pool{padding:10px 0 6px;font-size:13px;line-height:22px}
-h2{font-size:17px}
-h2 span{margin-left:8px;font-size:13px;font-weight:400;color:#4F6873;white-space:nowrap}
+h2{display:flex;flex-wrap:wrap;align-items:baseline;column-gap:12px;font-size:17px}
+h2 span{font-size:13px;font-weight:400;color:#4F6873;white-space:nowrap}
 .summary{flex:none}
 table{width:100%;table-layout:fixed;border-collapse:collapse}
 tbody{break-inside:avoid;border-top:1px solid #DCE7EB}
