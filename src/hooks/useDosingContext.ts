@@ -37,7 +37,7 @@ export function useDosingContext(
     if (!poolContext || status !== 'ready') {
       return null;
     }
-    const { pool, ranges, units } = poolContext;
+    const { pool, ranges, units, summary } = poolContext;
     return {
       pool,
       ranges,
@@ -46,6 +46,7 @@ export function useDosingContext(
       additions: records.additions,
       productChoices,
       strengths,
+      hasActiveIncident: summary.activeIncident !== null,
       nowMs,
     };
   }, [poolContext, status, measurements, records.additions, productChoices, strengths, nowMs]);

@@ -57,6 +57,25 @@ test('contamination', async ({ openDevice }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Start the hold').click();
   await captureState(device, 'incident-hold');
+
+  await getButton(page, 'Log a reading').click();
+  await fillInputs(page, { 'Free chlorine': '12', pH: '7.4' });
+  await getButton(page, 'Save reading').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Chlorine fell below the level')).toBeVisible();
+  await captureState(device, 'incident-interrupted');
+});
+
+test('contamination of stabilized water', async ({ openDevice }) => {
+  const device = await openDevice(await createOwnerWithReading({ fc: 3, ph: 7.4, cya: 40 }));
+  const { page } = device;
+  await openPool(page);
+  await getButton(page, 'Report contamination').click();
+  await page.getByRole('radio', { name: /^Diarrhea/ }).click();
+  await fillInputs(page, { Initials: 'JM' });
+  await getButton(page, 'Close pool and respond').click();
+  await expect(getButton(page, 'Log a reading')).toBeVisible();
+  await captureState(device, 'incident-dilute');
 });
 
 test('limits and schedule', async ({ openDevice }) => {

@@ -3,6 +3,7 @@ import type { RecordForm } from '../../hooks/useRecordForm';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { type PoolEventValues, resolveEventMs } from '../../utils/compliance/poolEventForm';
 import { DateTimeField } from '../DateTimeField';
+import { InitialsField } from '../InitialsField';
 import { ListGroup } from '../ListGroup';
 import { TextField } from '../TextField';
 
@@ -19,15 +20,14 @@ export function PoolEventFields<Values extends PoolEventValues>(
 ): ReactElement {
   const { formik, timeLabel, noteLabel, earliestMs } = props;
   const { now } = useTimeContext();
-  const getError = (name: keyof PoolEventValues): string | undefined =>
-    formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined;
+  const isSubmitted = formik.submitCount > 0;
   return (
     <>
       <TextField
         label={noteLabel}
         multiline
         value={formik.values.note}
-        error={getError('note')}
+        error={isSubmitted ? formik.getFieldMeta('note').error : undefined}
         onChangeText={formik.handleChange('note')}
       />
       <ListGroup>
@@ -39,13 +39,10 @@ export function PoolEventFields<Values extends PoolEventValues>(
           onChange={(atMs) => void formik.setFieldValue('atMs', atMs)}
         />
       </ListGroup>
-      <TextField
-        label="Initials"
+      <InitialsField
         value={formik.values.initials}
-        error={getError('initials')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onChangeText={formik.handleChange('initials')}
+        isValidated={isSubmitted}
+        onChange={(initials) => void formik.setFieldValue('initials', initials)}
       />
     </>
   );

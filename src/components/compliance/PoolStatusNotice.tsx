@@ -1,40 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import Biohazard from 'lucide-react-native/icons/biohazard';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactElement } from 'react';
 import { usePoolContext } from '../../hooks/usePoolContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { getClosureWarnings } from '../../utils/compliance/closureWarnings';
-import { getHoldEndMs, INCIDENT_LABELS } from '../../utils/compliance/contamination';
-import type { Closure, Incident } from '../../utils/records/types';
-import { formatDuration, formatInlineDateTime } from '../../utils/time/formatTime';
-import { MINUTE_MS } from '../../utils/time/localTime';
+import { type ClosureCause, getClosureWarnings } from '../../utils/compliance/closureWarnings';
+import { getReadingLocator } from '../../utils/readings/readingLocator';
+import type { Closure, Reading } from '../../utils/records/types';
+import { formatInlineDateTime } from '../../utils/time/formatTime';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ClosureWarningNotice } from './ClosureWarningNotice';
+import { IncidentNotice } from './IncidentNotice';
 
 interface PoolStatusNoticeProps {
   poolId: string;
   /** Names the pool where the screen shows several. */
   poolName?: string;
+  /** False on a screen that is, or already leads to, the corrections. */
+  hasCorrectionsLink?: boolean;
 }
 
+/** A hold needs sanitizer above the usual maximum, so the advice to lower it would undo the treatment. */
+const CAUSES_EXPECTED_IN_INCIDENT: ClosureCause[] = ['fcHigh', 'bromineHigh'];
+
 /** Shows why nobody should swim: water beyond a closure limit, a contamination, or a closure. */
-export function PoolStatusNotice({ poolId, poolName }: PoolStatusNoticeProps): ReactElement | null {
+export function PoolStatusNotice({
+  poolId,
+  poolName,
+  hasCorrectionsLink = true,
+}: PoolStatusNoticeProps): ReactElement | null {
   const context = usePoolContext(poolId);
   if (!context) {
     return null;
   }
   const { pool, summary, units, role } = context;
-  const { activeClosure, activeIncident } = summary;
-  const warnings = getClosureWarnings(pool, summary, units);
-  // The hold needs chlorine above the usual maximum, so the advice to lower it would undo the treatment.
-  const shownWarnings = activeIncident ? warnings.filter((warning) => warning.cause !== 'fcHigh') : warnings;
+  const { activeClosure, activeIncident, latestReading } = summary;
+  const warnings = getClosureWarnings(pool, summary, units).filter(
+    ({ cause }) => !activeIncident || !CAUSES_EXPECTED_IN_INCIDENT.includes(cause),
+  );
   return (
     <>
       {activeIncident && <IncidentNotice incident={activeIncident} poolName={poolName} />}
-      {shownWarnings.length > 0 && (
-        <ClosureWarningNotice warnings={shownWarnings} poolName={poolName}>
+      {warnings.length > 0 && (
+        <ClosureWarningNotice warnings={warnings} poolName={poolName}>
+          {hasCorrectionsLink && latestReading && !activeIncident && (
+            <CorrectionsButton reading={latestReading} />
+          )}
           {role !== 'viewer' && !activeClosure && <ClosePoolButton poolId={poolId} />}
         </ClosureWarningNotice>
       )}
@@ -43,7 +54,7 @@ export function PoolStatusNotice({ poolId, poolName }: PoolStatusNoticeProps): R
           closure={activeClosure}
           poolName={poolName}
           canReopen={role !== 'viewer'}
-          hasReason={shownWarnings.length === 0}
+          hasReason={warnings.length === 0}
         />
       )}
     </>
@@ -62,37 +73,15 @@ export function ClosePoolButton({ poolId }: { poolId: string }): ReactElement {
   );
 }
 
-function describeHold(incident: Incident, nowMs: number): string {
-  const endMs = getHoldEndMs(incident);
-  if (endMs === null) {
-    return `Bring chlorine to ${incident.holdPpm} ppm, then start the hold.`;
-  }
-  return endMs > nowMs
-    ? `Hold ${incident.holdPpm} ppm for another ${formatDuration((endMs - nowMs) / MINUTE_MS)}.`
-    : 'The hold is complete. Retest before you reopen.';
-}
-
-function IncidentNotice({ incident, poolName }: { incident: Incident; poolName?: string }): ReactElement {
+export function CorrectionsButton({ reading }: { reading: Reading }): ReactElement {
   const navigation = useNavigation();
-  const { now } = useTimeContext();
   return (
-    <Notice
-      tone="danger"
-      icon={Biohazard}
-      title={
-        poolName === undefined
-          ? 'Contamination: keep swimmers out'
-          : `Contamination: keep swimmers out of ${poolName}`
-      }
-      message={`${INCIDENT_LABELS[incident.kind]}. ${describeHold(incident, now.at)}`}
-    >
-      <Button
-        label="Open the response"
-        variant="dangerOutline"
-        size="small"
-        onPress={() => navigation.navigate('Incident', { poolId: incident.poolId })}
-      />
-    </Notice>
+    <Button
+      label="See what to do"
+      variant="dangerOutline"
+      size="small"
+      onPress={() => navigation.navigate('Corrections', getReadingLocator(reading))}
+    />
   );
 }
 

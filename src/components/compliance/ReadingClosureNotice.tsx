@@ -5,15 +5,15 @@ import type { Reading } from '../../utils/records/types';
 import { ClosureWarningNotice } from './ClosureWarningNotice';
 import { ClosePoolButton, PoolStatusNotice } from './PoolStatusNotice';
 
-/** Shows the closure warnings of `reading` until a later reading clears them. */
+/** Shows the closure warnings of `reading` until a later reading clears them. The latest reading shows the pool's. */
 export function ReadingClosureNotice({ reading }: { reading: Reading }): ReactElement | null {
   const context = usePoolContext(reading.poolId);
   if (!context || reading.deletedAt !== null) {
     return null;
   }
   const { pool, summary, units, role } = context;
-  if (summary.latestReading?.id === reading.id && (summary.activeIncident || summary.activeClosure)) {
-    return <PoolStatusNotice poolId={pool.id} />;
+  if (summary.latestReading?.id === reading.id || summary.activeIncident) {
+    return <PoolStatusNotice poolId={pool.id} hasCorrectionsLink={false} />;
   }
   const warnings = getReadingClosureWarnings(reading, pool, summary, units);
   return warnings.length === 0 ? null : (

@@ -24,10 +24,12 @@ import { WaitNotice } from './WaitNotice';
 interface ChlorineToLevelCardProps {
   poolId: string;
   levelPpm: number;
+  /** Explains `levelPpm`. */
+  reason?: string;
 }
 
 /** The unsplit dose of unstabilized chlorine that reaches `levelPpm`. It is a safety feature, so it is free. */
-export function ChlorineToLevelCard({ poolId, levelPpm }: ChlorineToLevelCardProps): ReactElement {
+export function ChlorineToLevelCard({ poolId, levelPpm, reason }: ChlorineToLevelCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const poolContext = usePoolContext(poolId);
   const { context, hasFailed, retry } = useDosingContext(poolContext);
@@ -47,6 +49,11 @@ export function ChlorineToLevelCard({ poolId, levelPpm }: ChlorineToLevelCardPro
           ? `Bring chlorine to ${formatValueWithUnit('fc', levelPpm, units)}`
           : 'No more chlorine is needed for now'}
       </Text>
+      {dose && reason !== undefined && (
+        <Text variant="secondary" color="textMuted">
+          {reason}
+        </Text>
+      )}
       <WaitNotice wait={wait} units={units} />
       {dose && (
         <LargeDoseConfirmation

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { SIZES } from '../theme/tokens';
+
+const PRODUCT_LINE_HEIGHT = 22;
 
 interface DoseRowProps {
   amount: string;
@@ -14,6 +17,9 @@ interface DoseRowProps {
 
 /** The amount and product of a dose, with the action beside them, or below them where that does not fit. */
 export function DoseRow({ amount, volume, product, action }: DoseRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // The control is as high as a touch target, but takes only the height of its text.
+  const marginVertical = Math.min(0, (PRODUCT_LINE_HEIGHT * fontScale - SIZES.touchTarget) / 2);
   return (
     <Row gap="sm" justify="space-between" wrap>
       <Column gap="none" align="flex-start" style={styles.dose}>
@@ -24,7 +30,7 @@ export function DoseRow({ amount, volume, product, action }: DoseRowProps): Reac
         {typeof product === 'string' ? (
           <Text variant="bodyStrong">{product}</Text>
         ) : (
-          <Column style={styles.select}>{product}</Column>
+          <Column style={[styles.select, { marginVertical }]}>{product}</Column>
         )}
       </Column>
       {action}
@@ -34,6 +40,5 @@ export function DoseRow({ amount, volume, product, action }: DoseRowProps): Reac
 
 const styles = StyleSheet.create({
   dose: { flexShrink: 1 },
-  // The control is as high as a touch target, but takes the room of one line of text.
-  select: { marginVertical: -11, maxWidth: '100%' },
+  select: { maxWidth: '100%' },
 });

@@ -16,7 +16,7 @@ import type { Pool, UnitSystem } from '../../utils/records/types';
 import { formatVolume } from '../../utils/units/volume';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { SaveFailedNotice } from '../readings/SaveFailedNotice';
+import { SaveFailedNotice } from '../SaveFailedNotice';
 import { Sheet } from '../Sheet';
 import { Column } from '../Stack';
 import { Text } from '../Text';

@@ -123,7 +123,7 @@ export function parseLimitTexts(
 
 export function getLimitUnit(id: LimitId, units: UnitSystem): string {
   const parameterId = LIMIT_PARAMETERS[id];
-  return parameterId ? getUnitLabel(parameterId, units) : '× chlorine';
+  return parameterId ? getUnitLabel(parameterId, units) : '× FC';
 }
 
 export function createLimitsSchema(units: UnitSystem): AnyObjectSchema {

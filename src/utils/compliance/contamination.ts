@@ -1,5 +1,14 @@
 import { isStabilized } from './closureWarnings';
-import type { Incident, IncidentKind, Pool, PoolSummary, UnitSystem } from '../records/types';
+import type {
+  Incident,
+  IncidentKind,
+  ParameterId,
+  Pool,
+  PoolSummary,
+  Reading,
+  UnitSystem,
+} from '../records/types';
+import { getTargetStatus } from '../targets/targetStatus';
 import { MINUTE_MS } from '../time/localTime';
 import { formatValueWithUnit } from '../units/parameterUnits';
 
@@ -9,9 +18,9 @@ export const INCIDENT_LABELS: Record<IncidentKind, string> = {
   diarrhea: 'Diarrhea',
 };
 
-const MAX_PH = 7.5;
+export const MAX_HOLD_PH = 7.5;
 const MIN_TEMP_F = 77;
-const MAX_CYA_FOR_DIARRHEA = 15;
+export const MAX_CYA_FOR_DIARRHEA = 15;
 
 export type Hold = Pick<Incident, 'holdPpm' | 'holdMinutes'>;
 
@@ -55,7 +64,7 @@ interface Requirement {
 
 function getRequirements(incident: Incident, units: UnitSystem): Requirement[] {
   const requirements: Requirement[] = [
-    { parameterId: 'ph', label: `pH ${MAX_PH} or lower`, kind: 'max', limit: MAX_PH },
+    { parameterId: 'ph', label: `pH ${MAX_HOLD_PH} or lower`, kind: 'max', limit: MAX_HOLD_PH },
     {
       parameterId: 'tempF',
       label: `Water ${formatValueWithUnit('tempF', MIN_TEMP_F, units)} or warmer`,
@@ -74,6 +83,11 @@ function getRequirements(incident: Incident, units: UnitSystem): Requirement[] {
     requirements.unshift({ parameterId: 'cya', label, kind: 'max', limit: MAX_CYA_FOR_DIARRHEA });
   }
   return requirements;
+}
+
+/** Returns the values that the reading form must offer during `incident`, even if the pool hides them. */
+export function listHoldParameters(incident: Incident | null, units: UnitSystem): ParameterId[] {
+  return incident ? getRequirements(incident, units).map(({ parameterId }) => parameterId) : [];
 }
 
 /** Compares what the hold requires with the values measured since the incident. */
@@ -100,21 +114,36 @@ export function getHoldConditions(
   });
 }
 
-/** The hold needs a chlorine reading at the level, and no reading that contradicts another condition. */
+/** Chlorine, pH and stabilizer decide whether the hold disinfects, so they must be measured. */
 export function canStartHold(conditions: HoldCondition[]): boolean {
   return conditions.every(({ parameterId, status }) =>
-    parameterId === 'fc' ? status === 'met' : status !== 'unmet',
+    parameterId === 'tempF' ? status !== 'unmet' : status === 'met',
   );
 }
 
-/** Returns true if the latest chlorine reading was taken during the hold and is below its level. */
-export function isHoldInterrupted(incident: Incident, { latestValues: { fc } }: PoolSummary): boolean {
+/** `interrupted`: a reading during the hold showed too little chlorine, so it must start again. */
+export type HoldPhase = 'notStarted' | 'running' | 'interrupted' | 'complete';
+
+/** `readings` must include those that were taken during the hold. */
+export function getHoldPhase(incident: Incident, readings: Reading[], nowMs: number): HoldPhase {
+  const { holdStartedAt, holdPpm } = incident;
   const endMs = getHoldEndMs(incident);
-  if (!fc || incident.holdStartedAt === null || endMs === null) {
-    return false;
+  if (holdStartedAt === null || endMs === null) {
+    return 'notStarted';
   }
-  const isDuringHold = fc.takenAt > incident.holdStartedAt && Date.parse(fc.takenAt) < endMs;
-  return isDuringHold && fc.value < incident.holdPpm && fc.bound !== 'above';
+  const isInterrupted = readings
+    .filter(({ takenAt }) => takenAt > holdStartedAt && Date.parse(takenAt) < endMs)
+    .some(({ fc, bounds }) => {
+      const range = { min: holdPpm, max: Infinity };
+      return (
+        fc !== null &&
+        getTargetStatus({ parameterId: 'fc', value: fc, bound: bounds.fc, range, units: 'us' }) === 'low'
+      );
+    });
+  if (isInterrupted) {
+    return 'interrupted';
+  }
+  return isHoldComplete(incident, nowMs) ? 'complete' : 'running';
 }
 
 /** Returns "12:45:00", or "24:59" below one hour. */

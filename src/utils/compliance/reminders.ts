@@ -56,7 +56,9 @@ function buildSingleReminders(
   }
   const holdEndMs = summary.activeIncident && getHoldEndMs(summary.activeIncident);
   if (holdEndMs && holdEndMs > nowMs) {
-    notifications.push(createNotification('hold', entry, `The hold at ${pool.name} is complete`, holdEndMs));
+    notifications.push(
+      createNotification('hold', entry, `Time to check the hold at ${pool.name}`, holdEndMs),
+    );
   }
   return notifications;
 }

@@ -27,6 +27,7 @@ function getPriority({ state, status }: QueuedTest<PoolState>): number {
 export function buildTestQueue<State extends PoolState>(
   states: State[],
   clock: ScheduleClock,
+  maxRowCount = MAX_ROW_COUNT,
 ): { tests: QueuedTest<State>[]; hiddenDueCount: number } {
   const queue = states
     .map((state) => ({ state, status: getTestStatus(state.pool, state.summary, clock) }))
@@ -36,7 +37,7 @@ export function buildTestQueue<State extends PoolState>(
         first.priority - second.priority || getTestedAtMs(first.state) - getTestedAtMs(second.state),
     );
   const dueCount = queue.filter((test) => test.status.kind === 'due').length;
-  const rowCount = Math.min(MAX_ROW_COUNT, Math.max(MIN_ROW_COUNT, dueCount));
+  const rowCount = Math.min(maxRowCount, Math.max(MIN_ROW_COUNT, dueCount));
   return { tests: queue.slice(0, rowCount), hiddenDueCount: Math.max(0, dueCount - rowCount) };
 }
 

@@ -67,7 +67,7 @@ export function calculateChlorineToLevel(context: DosingContext, levelPpm: numbe
 export function describeChlorineToLevel({ currentPpm, isStartAssumed, dose }: ChlorineToLevel): string {
   const current = `${formatNumber(currentPpm, { minDecimals: 1, maxDecimals: 1 })} ppm`;
   if (!dose) {
-    return `It should be about ${current}. Retest to confirm that before anyone swims.`;
+    return `It should be about ${current}. Retest to confirm that.`;
   }
   const start = isStartAssumed
     ? `Without an exact test from the last day, this assumes ${current}.`

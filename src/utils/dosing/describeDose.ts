@@ -19,6 +19,9 @@ export const CONFIRMATION_CEILING_MULTIPLE = 5;
 export const BOUNDED_START_NOTE =
   'The test was beyond the kit’s range, so this may not be enough. Retest before more.';
 
+export const TOO_ACIDIC_MESSAGE =
+  'Chlorine can give off gas in water this acidic. Raise pH and retest before you add any.';
+
 const CHANGE_LABELS: Partial<Record<ParameterId, string>> = {
   fc: 'chlorine',
   ta: 'alkalinity',
@@ -41,7 +44,7 @@ export const REFUSAL_MESSAGES: Record<DoseRefusal, string> = {
 };
 
 const HANDLING_NOTES: Partial<Record<ProductId, string>> = {
-  trichlor: 'Use a feeder or floater. Tablets take days to dissolve.',
+  trichlor: 'Use a feeder or floater, and never in a spa. Tablets take days to dissolve.',
   calciumChloride77: 'It gets hot as it dissolves.',
   calciumChloride100: 'It gets hot as it dissolves.',
   cyanuricAcid: 'It takes 2 days to show on a test.',

@@ -1,28 +1,44 @@
-import { getChlorineMinimum, getReadingClosureWarnings } from '../compliance/closureWarnings';
-import type { Pool, PoolSummary, Reading, UnitSystem } from '../records/types';
+import { getChlorineMinimum, getClosureWarnings } from '../compliance/closureWarnings';
+import type { Pool, PoolSummary, UnitSystem } from '../records/types';
 import { roundTo } from '../units/numbers';
+import { isTooAcidicForChlorine } from './safeDose';
 
-/** In more acidic water, hypochlorite can release chlorine gas, so pH is corrected first. */
-const MIN_PH_FOR_CHLORINE = 6.5;
+interface MinimumChlorine {
+  levelPpm: number;
+  /** Explains a level above the pool's chlorine minimum. */
+  reason?: string;
+}
 
-/** Returns the free chlorine that lifts the low-chlorine closure of `reading`, or null if no such dose applies. */
-export function findMinimumChlorineLevel(
-  reading: Reading,
-  { pool, summary, units }: { pool: Pool; summary: PoolSummary; units: UnitSystem },
-): number | null {
+/** Returns the free chlorine that lifts the pool's low-chlorine closure, or null if no such dose applies. */
+export function findMinimumChlorine({
+  pool,
+  summary,
+  units,
+}: {
+  pool: Pool;
+  summary: PoolSummary;
+  units: UnitSystem;
+}): MinimumChlorine | null {
   const { ph, cya } = summary.latestValues;
-  const isChlorineLow = getReadingClosureWarnings(reading, pool, summary, units).some(
-    ({ cause }) => cause === 'fcLow',
-  );
+  const isChlorineLow = getClosureWarnings(pool, summary, units).some(({ cause }) => cause === 'fcLow');
   const minimumPpm = getChlorineMinimum(pool, cya);
-  const isTooAcidic =
-    ph !== undefined &&
-    (ph.bound === 'below' ? ph.value <= MIN_PH_FOR_CHLORINE : ph.value < MIN_PH_FOR_CHLORINE);
-  if (!isChlorineLow || minimumPpm === null || isTooAcidic) {
+  // An incident's own response gives the dose for its hold.
+  if (
+    !isChlorineLow ||
+    minimumPpm === null ||
+    summary.activeIncident ||
+    isTooAcidicForChlorine(ph?.value, ph?.bound)
+  ) {
     return null;
   }
   const { cyaToFcRatioMax, fcMax } = pool.closureLimits;
-  const ratioMinimumPpm =
-    cya && cyaToFcRatioMax ? Math.ceil(roundTo((cya.value / cyaToFcRatioMax) * 10, 6)) / 10 : 0;
-  return Math.max(minimumPpm, Math.min(ratioMinimumPpm, fcMax ?? Infinity));
+  if (!cya || cya.bound === 'below' || cyaToFcRatioMax === null) {
+    return { levelPpm: minimumPpm };
+  }
+  const ratioPpm = Math.min(
+    Math.ceil(roundTo((cya.value / cyaToFcRatioMax) * 10, 6)) / 10,
+    fcMax ?? Infinity,
+  );
+  const reason = `That is above the minimum, because stabilizer may be at most ${cyaToFcRatioMax} times the chlorine.`;
+  return ratioPpm > minimumPpm ? { levelPpm: ratioPpm, reason } : { levelPpm: minimumPpm };
 }

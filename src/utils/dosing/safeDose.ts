@@ -9,18 +9,20 @@ import {
 } from '../chemistry/equilibrium';
 import { roundAmount } from '../chemistry/formatAmount';
 import { PRODUCTS } from '../chemistry/products';
-import type { ProductId } from '../records/types';
+import type { Bound, ProductId } from '../records/types';
 import type { TargetRanges } from '../targets/targetStatus';
 import { DAY_MS } from '../time/localTime';
 import { getStrength } from './purposes';
 import type { BoundedWater, Dose, DoseLimit, DoseRefusal, DosingContext } from './types';
-import { getPhModelWater } from './waterEstimate';
+import { estimateWater, getPhModelWater, isAddedAfter } from './waterEstimate';
 
 const SAFE_PH_RANGE = { min: 7.2, max: 7.8 };
 /** The starting pH for which the model was checked against the reference. */
 const TESTED_PH_RANGE = { min: 6.8, max: 8.4 };
 /** Above this free chlorine level, phenol red reads too high. */
 export const MAX_FC_FOR_PH_TEST = 10;
+/** In more acidic water, hypochlorite can release chlorine gas, so pH is corrected first. */
+const MIN_PH_FOR_CHLORINE = 6.5;
 /** A dose that the pH limit cuts below this fraction of the ceiling is not worth a retest. */
 const MIN_LIMITED_CEILING_FRACTION = 0.04;
 const CAUTIOUS_DOSE_FRACTION = 0.5;
@@ -38,11 +40,18 @@ export function requiresPhModel(productId: ProductId): boolean {
   return family === 'acid' || family === 'carbonate';
 }
 
-function isPhTestUnreliable({ measurements: { fc, ph } }: DosingContext): boolean {
+export function isTooAcidicForChlorine(ph: number | null | undefined, bound?: Bound | null): boolean {
+  return ph != null && (bound === 'below' ? ph <= MIN_PH_FOR_CHLORINE : ph < MIN_PH_FOR_CHLORINE);
+}
+
+/** Uses the free chlorine at the time of the pH test, which includes additions since the chlorine test. */
+function isPhTestUnreliable({ measurements: { fc, ph }, additions, pool }: DosingContext): boolean {
   if (!fc || !ph || Math.abs(Date.parse(fc.takenAt) - Date.parse(ph.takenAt)) > DAY_MS) {
     return false;
   }
-  return fc.bound === 'above' ? fc.value >= MAX_FC_FOR_PH_TEST : fc.value > MAX_FC_FOR_PH_TEST;
+  const earlierAdditions = additions.filter((addition) => !isAddedAfter(addition, ph));
+  const fcPpm = estimateWater({ measurements: { fc }, additions: earlierAdditions, pool }).water.fc ?? 0;
+  return fc.bound === 'above' ? fcPpm >= MAX_FC_FOR_PH_TEST : fcPpm > MAX_FC_FOR_PH_TEST;
 }
 
 /** Returns the largest main change that keeps pH in the safe range, or at least no further from it. */
@@ -90,6 +99,8 @@ export interface DoseRequest {
   maxPpm?: number;
   /** An amount that the user chose in place of the calculated one. The limits still apply. */
   chosenAmount?: number;
+  /** Rounds the amount down to what is displayed. The default is to the nearest. */
+  roundsDown?: boolean;
 }
 
 /** Returns the first addition toward `requiredPpm` within the ceiling and the safe pH limit, or why there is none. */
@@ -121,7 +132,13 @@ export function calculateSafeDose(
   const requestedPpm = chosenAmount === undefined ? calculatedPpm : chosenAmount / amountPerPpm;
   const maxPpm = Math.min(safePpm, request.maxPpm ?? ceilingPpm);
   const hardLimit = maxPpm === safePpm ? 'safePh' : 'ceiling';
-  const amount = roundAmount(requestedPpm * amountPerPpm, unit, context.units, maxPpm * amountPerPpm);
+  const roundingLimitPpm = request.roundsDown ? Math.min(requestedPpm, maxPpm) : maxPpm;
+  const amount = roundAmount(
+    requestedPpm * amountPerPpm,
+    unit,
+    context.units,
+    roundingLimitPpm * amountPerPpm,
+  );
   const changePpm = amount / amountPerPpm;
   const changes = calculateChanges(productId, changePpm);
   return {

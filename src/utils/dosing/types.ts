@@ -42,6 +42,7 @@ export interface DosingContext {
   additions: Addition[];
   productChoices: Partial<Record<string, ProductId>>;
   strengths: Partial<Record<ProductId, number>>;
+  hasActiveIncident: boolean;
   nowMs: number;
 }
 

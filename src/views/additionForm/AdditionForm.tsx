@@ -6,7 +6,7 @@ import { AmountField } from '../../components/dosing/AmountField';
 import { ProductSelect } from '../../components/dosing/ProductSelect';
 import { StrengthField } from '../../components/dosing/StrengthField';
 import { ListGroup } from '../../components/ListGroup';
-import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Screen } from '../../components/Screen';
 import { FieldError } from '../../components/TextField';
 import { useTimeContext } from '../../hooks/useTimeContext';

@@ -1,8 +1,6 @@
-import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
 import { ReadingGate } from '../../components/readings/ReadingGate';
-import { Screen } from '../../components/Screen';
+import { RoleRequiredScreen } from '../../components/RoleRequiredScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { RootScreenProps } from '../navigation/routes';
 import { AdditionForm } from './AdditionForm';
@@ -21,15 +19,7 @@ export function AdditionFormScreen({ route }: RootScreenProps<'AdditionForm'>): 
           return <UnavailableScreen recordName="addition" />;
         }
         if (context.role === 'viewer') {
-          return (
-            <Screen kind="form" title={title} subtitle={context.pool.name}>
-              <EmptyState
-                icon={Eye}
-                title="You have view-only access"
-                message="Ask the owner for editing rights to log chemicals."
-              />
-            </Screen>
-          );
+          return <RoleRequiredScreen requiredRole="editor" title={title} />;
         }
         return <AdditionForm title={title} poolContext={context} reading={reading} addition={addition} />;
       }}

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useSheetState } from '../../hooks/useSheetState';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { describePrecondition, findDoseCautions } from '../../utils/dosing/calculatorCautions';
+import { findDoseCautions, summarizeCautions } from '../../utils/dosing/calculatorCautions';
 import { describeDilution } from '../../utils/dosing/describeDose';
 import { formatVolume } from '../../utils/units/volume';
 import type { TabScreenProps } from '../navigation/routes';
@@ -31,7 +31,7 @@ export function CalculatorScreen({ route }: TabScreenProps<'Calculator'>): React
 
   const adjustment = gateMessage ? null : form.adjustment;
   const dose = adjustment?.kind === 'dose' ? adjustment.dose : null;
-  const cautions = dose && findDoseCautions(context, dose.productId, parameterId);
+  const cautions = dose && findDoseCautions(context, dose, parameterId);
   const readingId = poolContext?.role === 'viewer' ? undefined : poolContext?.summary.latestReading?.id;
   const volume = formatVolume(context.pool.volumeGallons, context.units);
 
@@ -44,7 +44,7 @@ export function CalculatorScreen({ route }: TabScreenProps<'Calculator'>): React
             adjustment={adjustment}
             form={form}
             waterLabel={poolContext ? `${poolContext.pool.name} · ${volume}` : volume}
-            precondition={cautions && describePrecondition(cautions, timeContext)}
+            cautionTexts={cautions ? summarizeCautions(cautions, timeContext) : []}
           />
         )}
       </HeroCard>

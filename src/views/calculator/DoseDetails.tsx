@@ -43,8 +43,8 @@ export function DoseDetails({ dose, cautions, form }: DoseDetailsProps): ReactEl
         <Notice tone="warning" message={describePendingRetest(cautions.pendingRetest, units, timeContext)} />
       )}
       {limitText !== null && <Notice tone="warning" message={limitText} />}
-      {cautions.warnings.map((warning) => (
-        <Notice key={warning} tone="warning" message={warning} />
+      {cautions.warnings.map(({ message }) => (
+        <Notice key={message} tone="warning" message={message} />
       ))}
       <Footnote>{notes.filter(Boolean).join(' ')}</Footnote>
     </>

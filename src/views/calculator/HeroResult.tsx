@@ -20,7 +20,7 @@ interface HeroResultProps {
   /** The pool's name with its volume, or the volume alone. */
   waterLabel: string;
   /** What must happen before the dose, such as a wait. */
-  precondition: string | null;
+  cautionTexts: string[];
 }
 
 interface ResultText {
@@ -61,7 +61,7 @@ export function HeroResult(props: HeroResultProps): ReactElement {
   const { caption, value, unit, name, badges, isPartial } = describeResult(props);
   const partialNote = isPartial && 'This is the first part. Retest before more.';
   const warnings = [
-    props.precondition,
+    ...props.cautionTexts,
     props.adjustment.startsFromBound ? BOUNDED_START_NOTE : partialNote,
   ].filter(Boolean);
   return (

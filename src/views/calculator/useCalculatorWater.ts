@@ -78,6 +78,7 @@ export function useCalculatorWater(routeParams: TabParamList['Calculator']): Cal
       additions: [],
       productChoices: {},
       strengths,
+      hasActiveIncident: false,
       nowMs,
       ...loaded.context,
       units,

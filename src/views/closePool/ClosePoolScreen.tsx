@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Chip, ChipRow } from '../../components/Chip';
-import { EditorPoolGate } from '../../components/compliance/EditorPoolGate';
+import { Chip } from '../../components/Chip';
 import { PoolEventFields } from '../../components/compliance/PoolEventFields';
+import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';
+import { Row } from '../../components/Stack';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { usePoolEventStamp } from '../../hooks/usePoolEventStamp';
@@ -21,9 +22,9 @@ const COMMON_REASONS = ['Maintenance', 'Cloudy water', 'Filtration off', 'Weathe
 
 export function ClosePoolScreen({ route }: RootScreenProps<'ClosePool'>): ReactElement {
   return (
-    <EditorPoolGate poolId={route.params.poolId} title="Record a closure">
+    <PoolGate requiredRole="editor" poolId={route.params.poolId} title="Record a closure">
       {(context) => <ClosureForm context={context} />}
-    </EditorPoolGate>
+    </PoolGate>
   );
 }
 
@@ -52,7 +53,7 @@ function ClosureForm({ context: { pool, summary, units } }: { context: PoolConte
       kind="form"
       footer={<SaveFooter label={`Close ${pool.kind}`} form={form} />}
     >
-      <ChipRow>
+      <Row gap="sm" wrap>
         {COMMON_REASONS.map((reason) => (
           <Chip
             key={reason}
@@ -61,7 +62,7 @@ function ClosureForm({ context: { pool, summary, units } }: { context: PoolConte
             onPress={() => void formik.setFieldValue('note', reason)}
           />
         ))}
-      </ChipRow>
+      </Row>
       <PoolEventFields formik={formik} noteLabel="Reason" timeLabel="Closed" />
       <Footnote>
         The closure appears in the logbook and its PDF. A closed day doesn’t count as a missed test.

@@ -3,7 +3,7 @@ import { ReadingClosureNotice } from '../../components/compliance/ReadingClosure
 import { ChlorineToLevelCard } from '../../components/dosing/ChlorineToLevelCard';
 import { Screen } from '../../components/Screen';
 import type { PoolContext } from '../../hooks/usePoolContext';
-import { findMinimumChlorineLevel } from '../../utils/dosing/minimumChlorine';
+import { findMinimumChlorine } from '../../utils/dosing/minimumChlorine';
 import type { Reading } from '../../utils/records/types';
 import { formatVolume } from '../../utils/units/volume';
 import { OutdatedReadingNotice } from './OutdatedReadingNotice';
@@ -21,7 +21,7 @@ export function CorrectionsFrame({
   children,
 }: CorrectionsSubject & { footer?: ReactNode; children: ReactNode }): ReactElement {
   const { pool, units } = poolContext;
-  const minimumPpm = findMinimumChlorineLevel(reading, poolContext);
+  const minimum = findMinimumChlorine(poolContext);
   return (
     <Screen
       title="Corrections"
@@ -30,7 +30,7 @@ export function CorrectionsFrame({
     >
       <ReadingClosureNotice reading={reading} />
       <OutdatedReadingNotice poolContext={poolContext} reading={reading} />
-      {minimumPpm !== null && <ChlorineToLevelCard poolId={pool.id} levelPpm={minimumPpm} />}
+      {minimum && <ChlorineToLevelCard poolId={pool.id} {...minimum} />}
       {children}
     </Screen>
   );

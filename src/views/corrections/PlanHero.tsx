@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -8,6 +8,7 @@ import { summarizePlan } from '../../utils/dosing/plan/planSummary';
 import type { EditablePlan } from './usePlan';
 
 const MAX_COLUMNS_IN_ROW = 4;
+const LARGE_FONT_SCALE = 1.3;
 
 function describeOutcome(plannedCount: number, loggedCount: number): string {
   if (plannedCount === 0) {
@@ -24,6 +25,7 @@ export function PlanHero({
   editablePlan: EditablePlan;
   loggedCount: number;
 }): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
   const columns = summarizePlan(plan, context);
   if (columns.length === 0 || plan.steps.length + loggedCount === 0) {
     return null;
@@ -41,7 +43,10 @@ export function PlanHero({
             role="group"
             aria-label={`${label} ${after ?? 'unknown'}, from ${before}`}
             gap="none"
-            style={columns.length > MAX_COLUMNS_IN_ROW ? styles.gridColumn : styles.column}
+            style={[
+              columns.length > MAX_COLUMNS_IN_ROW ? styles.gridColumn : styles.column,
+              fontScale > LARGE_FONT_SCALE && styles.halfColumn,
+            ]}
           >
             <Text variant="caption" color="onHeroMuted">
               {label}
@@ -63,4 +68,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   column: { flexGrow: 1, minWidth: '19%' },
   gridColumn: { minWidth: '30%' },
+  halfColumn: { flexGrow: 0, minWidth: '46%' },
 });

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Footnote } from '../../components/Section';
 import { useSheetState } from '../../hooks/useSheetState';
 import { calculateChlorineToLevel } from '../../utils/dosing/chlorineToLevel';
-import { findMinimumChlorineLevel } from '../../utils/dosing/minimumChlorine';
+import { findMinimumChlorine } from '../../utils/dosing/minimumChlorine';
 import type { DosingContext } from '../../utils/dosing/types';
 import { isAddedAfter } from '../../utils/dosing/waterEstimate';
 import { AddStepButton } from './AddStepButton';
@@ -38,7 +38,8 @@ export function PlanView({
   );
   const shownAdditions = loggedAdditions.slice(-MAX_LOGGED_STEP_COUNT);
   const firstShownNumber = loggedAdditions.length - shownAdditions.length + 1;
-  const minimumPpm = findMinimumChlorineLevel(reading, poolContext);
+  const minimum = findMinimumChlorine(poolContext);
+  const minimumDose = minimum && calculateChlorineToLevel(context, minimum.levelPpm).dose;
   return (
     <CorrectionsFrame
       poolContext={poolContext}
@@ -58,7 +59,7 @@ export function PlanView({
         editablePlan={editablePlan}
         poolId={pool.id}
         firstStepNumber={loggedAdditions.length + 1}
-        hasMinimumDose={minimumPpm !== null && calculateChlorineToLevel(context, minimumPpm).dose !== null}
+        minimumDoseProductId={minimumDose?.productId}
         onLog={canLog ? logSheet.open : null}
       />
       {plan.steps.length + plan.advice.length === 0 && (
@@ -90,7 +91,7 @@ export function PlanView({
         message="Follow the label, keep the pump running, brush, then retest."
       />
       <PlanInputs editablePlan={editablePlan} reading={reading} />
-      {!canLog && <Footnote>You have view-only access, so you can’t log additions.</Footnote>}
+      {!canLog && <Footnote>You have read-only access, so you can’t log additions.</Footnote>}
       <LogAdditionSheet sheet={logSheet} pool={pool} readingId={reading.id} units={units} />
     </CorrectionsFrame>
   );

@@ -3,8 +3,13 @@ import { Button } from '../../components/Button';
 import type { LogRequest } from '../../components/dosing/LogAdditionSheet';
 import { useSheetState } from '../../hooks/useSheetState';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { describeRetest, describeWaitBefore } from '../../utils/dosing/plan/describeWaits';
+import {
+  describeRetest,
+  describeWaitAfterMinimumDose,
+  describeWaitBefore,
+} from '../../utils/dosing/plan/describeWaits';
 import type { PlanStep } from '../../utils/dosing/plan/types';
+import type { ProductId } from '../../utils/records/types';
 import { PlannedStepCard } from './PlannedStepCard';
 import { StepMenu } from './StepMenu';
 import type { EditablePlan } from './usePlan';
@@ -17,8 +22,8 @@ interface PlannedStepsProps {
   editablePlan: EditablePlan;
   poolId: string;
   firstStepNumber: number;
-  /** True if the screen also offers the dose that reaches the chlorine minimum. */
-  hasMinimumDose: boolean;
+  /** Set if the screen also offers the dose that reaches the chlorine minimum. */
+  minimumDoseProductId: ProductId | undefined;
   /** Null for a user who cannot log. */
   onLog: ((request: LogRequest) => void) | null;
 }
@@ -27,13 +32,16 @@ export function PlannedSteps({
   editablePlan,
   poolId,
   firstStepNumber,
-  hasMinimumDose,
+  minimumDoseProductId,
   onLog,
 }: PlannedStepsProps): ReactElement {
   const timeContext = useTimeContext();
   const menu = useSheetState<PlanStep>();
   const { steps } = editablePlan.plan;
   const lastStep = steps[steps.length - 1];
+  const minimumDoseWaitText =
+    minimumDoseProductId &&
+    describeWaitAfterMinimumDose(minimumDoseProductId, steps, editablePlan.context.pool.kind);
 
   function renderLogButton(step: PlanStep, index: number): ReactNode {
     if (!onLog || step.kind !== 'dose') {
@@ -53,18 +61,19 @@ export function PlannedSteps({
 
   return (
     <>
+      {minimumDoseWaitText ? <WaitRow text={minimumDoseWaitText} isUrgent /> : null}
       {steps.map((step, index) => {
         const stepNumber = firstStepNumber + index;
         const waitText = describeWaitBefore(step, steps[index - 1], stepNumber, timeContext);
         const isChlorine = step.id === 'raiseFc' || step.id === 'breakpoint';
         return (
           <Fragment key={step.id}>
-            {waitText !== null && <WaitRow text={waitText} isRunning={index === 0} />}
+            {waitText !== null && <WaitRow text={waitText} isUrgent={index === 0} />}
             <PlannedStepCard
               step={step}
               stepNumber={stepNumber}
               editablePlan={editablePlan}
-              extraNote={hasMinimumDose && isChlorine ? MINIMUM_DOSE_NOTE : null}
+              extraNote={minimumDoseProductId && isChlorine ? MINIMUM_DOSE_NOTE : null}
               logButton={renderLogButton(step, index)}
               onOpenMenu={() => menu.open(step)}
             />

@@ -6,14 +6,14 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
 
-/** `isRunning`: the wait follows a logged addition, and has not ended. */
-export function WaitRow({ text, isRunning }: { text: string; isRunning?: boolean }): ReactElement {
-  const color = isRunning ? 'warning' : 'textMuted';
+/** `isUrgent`: the wait applies to the first step. */
+export function WaitRow({ text, isUrgent }: { text: string; isUrgent?: boolean }): ReactElement {
+  const color = isUrgent ? 'warning' : 'textMuted';
   return (
     <Row style={styles.row}>
       <Icon source={Hourglass} size={18} color={color} />
       <Column fill>
-        <Text variant={isRunning ? 'label' : 'secondary'} color={color}>
+        <Text variant={isUrgent ? 'label' : 'secondary'} color={color}>
           {text}
         </Text>
       </Column>

@@ -24,24 +24,18 @@ export interface EditablePlan {
   setFillWater: (fillWater: FillWaterInput) => void;
 }
 
-export function usePlan(
-  dosingContext: DosingContext,
-  { pool, summary }: PoolContext,
-  reading: Reading,
-): EditablePlan {
+export function usePlan(dosingContext: DosingContext, { pool }: PoolContext, reading: Reading): EditablePlan {
   const dispatch = useAppDispatch();
   const [edits, edit] = useReducer(reducePlanEdits, NO_EDITS);
   const [fillWater, setFillWater] = useState(EMPTY_FILL_WATER_INPUT);
-  const hasActiveIncident = summary.activeIncident !== null;
   const context = useMemo(
     () => ({
       ...dosingContext,
       takenAt: reading.takenAt,
-      hasActiveIncident,
       edits,
       fillWater: parseFillWater(fillWater),
     }),
-    [dosingContext, reading.takenAt, hasActiveIncident, edits, fillWater],
+    [dosingContext, reading.takenAt, edits, fillWater],
   );
   const plan = useMemo(() => createPlan(context), [context]);
   return {

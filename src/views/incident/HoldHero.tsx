@@ -3,16 +3,26 @@ import { HeroCard } from '../../components/HeroCard';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatCountdown, getHoldEndMs } from '../../utils/compliance/contamination';
+import { formatCountdown, getHoldEndMs, type HoldPhase } from '../../utils/compliance/contamination';
+import { formatEpochTime } from '../../utils/dosing/describeDose';
 import type { Incident } from '../../utils/records/types';
-import { formatDuration, formatInlineDateTime, type TimeContext } from '../../utils/time/formatTime';
+import { formatDuration, type TimeContext } from '../../utils/time/formatTime';
 import { MINUTE_MS } from '../../utils/time/localTime';
 
-function describeHold(
-  incident: Incident,
-  timeContext: TimeContext,
-): Record<'caption' | 'value' | 'detail', string> {
-  const endMs = getHoldEndMs(incident);
+interface HoldHeroProps {
+  incident: Incident;
+  phase: HoldPhase;
+  timeContext: TimeContext;
+}
+
+/** Returns null for a hold that has yet to start, or to start again. */
+function getValidEndMs({ incident, phase }: HoldHeroProps): number | null {
+  return phase === 'interrupted' ? null : getHoldEndMs(incident);
+}
+
+function describeHold(props: HoldHeroProps): Record<'caption' | 'value' | 'detail', string> {
+  const { incident, phase, timeContext } = props;
+  const endMs = getValidEndMs(props);
   const durationText = formatDuration(incident.holdMinutes);
   if (endMs === null) {
     return {
@@ -21,33 +31,24 @@ function describeHold(
       detail: `for ${durationText}`,
     };
   }
-  if (endMs <= timeContext.now.at) {
+  if (phase === 'complete') {
     return {
       caption: `${incident.holdPpm} ppm for ${durationText}`,
       value: 'Complete',
       detail: 'Retest, then reopen',
     };
   }
-  const endText = formatInlineDateTime(
-    { at: endMs, utcOffsetMinutes: timeContext.now.utcOffsetMinutes },
-    timeContext,
-  );
   return {
     caption: `Keep ${incident.holdPpm} ppm for another`,
     value: formatCountdown(endMs - timeContext.now.at),
-    detail: `Ends ${endText}`,
+    detail: `Ends ${formatEpochTime(endMs, timeContext)}`,
   };
 }
 
-export function HoldHero({
-  incident,
-  timeContext,
-}: {
-  incident: Incident;
-  timeContext: TimeContext;
-}): ReactElement {
-  const { caption, value, detail } = describeHold(incident, timeContext);
-  const endMs = getHoldEndMs(incident);
+export function HoldHero(props: HoldHeroProps): ReactElement {
+  const { incident, timeContext } = props;
+  const { caption, value, detail } = describeHold(props);
+  const endMs = getValidEndMs(props);
   return (
     <HeroCard>
       <Column gap="sm">

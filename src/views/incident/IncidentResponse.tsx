@@ -1,144 +1,57 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ChlorineToLevelCard } from '../../components/dosing/ChlorineToLevelCard';
 import { Notice } from '../../components/Notice';
-import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
 import { Screen } from '../../components/Screen';
-import { useAppDispatch } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useHoldPhase } from '../../hooks/useHoldPhase';
 import type { PoolContext } from '../../hooks/usePoolContext';
-import { useCorrectedClock, useTimeContext } from '../../hooks/useTimeContext';
-import { saveIncident } from '../../store/records/eventThunks';
-import {
-  canStartHold,
-  getHoldConditions,
-  INCIDENT_LABELS,
-  isHoldComplete,
-  isHoldInterrupted,
-} from '../../utils/compliance/contamination';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { canStartHold, getHoldConditions, INCIDENT_LABELS } from '../../utils/compliance/contamination';
+import { getHoldPreparation } from '../../utils/compliance/holdPreparation';
 import type { Incident } from '../../utils/records/types';
+import { HoldActions } from './HoldActions';
 import { HoldConditions } from './HoldConditions';
 import { HoldHero } from './HoldHero';
+import { useHoldUpdates } from './useHoldUpdates';
 
 export function IncidentResponse({
-  context,
+  context: { pool, summary, units, role },
   incident,
 }: {
   context: PoolContext;
   incident: Incident;
 }): ReactElement {
-  const { pool, summary, units, role } = context;
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const getNow = useCorrectedClock();
   const timeContext = useTimeContext(1000);
+  const phase = useHoldPhase(incident, timeContext.now.at);
+  const updates = useHoldUpdates(incident, phase);
   const conditions = getHoldConditions(incident, summary, units);
-  const isInterrupted = isHoldInterrupted(incident, summary);
-  const isComplete = isHoldComplete(incident, timeContext.now.at) && !isInterrupted;
-  const needsStart = incident.holdStartedAt === null || isInterrupted;
+  const needsStart = phase === 'notStarted' || phase === 'interrupted';
+  const canStart = needsStart && canStartHold(conditions);
+  const preparation = needsStart && !canStart ? getHoldPreparation(conditions, summary) : null;
   const canEdit = role !== 'viewer';
-
-  const update = useAsyncAction(async (changes: Partial<Incident>) => {
-    await dispatch(saveIncident({ ...incident, ...changes }));
-    if (changes.resolvedAt) {
-      navigation.goBack();
-    }
-  });
-  const getTimestamp = (): string => new Date(getNow().at).toISOString();
-
-  async function endEarly(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'End without a complete hold?',
-      message:
-        'Do this only if the report was a mistake or the water was drained. The logbook will show that the hold was not completed.',
-      confirmLabel: 'End the response',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      update.run({ resolvedAt: getTimestamp() });
-    }
-  }
-
-  function renderMainAction(): ReactElement {
-    if (isComplete) {
-      return (
-        <Button
-          label="Finish the response"
-          isLoading={update.isRunning}
-          onPress={() => update.run({ resolvedAt: getTimestamp() })}
-        />
-      );
-    }
-    if (isInterrupted) {
-      return (
-        <Button
-          label="Reset the hold"
-          isLoading={update.isRunning}
-          onPress={() => update.run({ holdStartedAt: null })}
-        />
-      );
-    }
-    if (needsStart && canStartHold(conditions)) {
-      return (
-        <Button
-          label="Start the hold"
-          icon={Timer}
-          isLoading={update.isRunning}
-          onPress={() => update.run({ holdStartedAt: getTimestamp() })}
-        />
-      );
-    }
-    return (
-      <Button
-        label="Log a reading"
-        icon={Plus}
-        onPress={() => navigation.navigate('ReadingEntry', { poolId: pool.id })}
-      />
-    );
-  }
-
   return (
     <Screen
       title="Contamination"
       subtitle={`${pool.name} · ${INCIDENT_LABELS[incident.kind]}`}
-      footer={
-        canEdit && (
-          <>
-            {update.error !== null && <SaveFailedNotice />}
-            {renderMainAction()}
-          </>
-        )
-      }
+      footer={canEdit && <HoldActions poolId={pool.id} phase={phase} canStart={canStart} updates={updates} />}
     >
-      <HoldHero
-        incident={isInterrupted ? { ...incident, holdStartedAt: null } : incident}
-        timeContext={timeContext}
-      />
-      {isInterrupted && (
+      <HoldHero incident={incident} phase={phase} timeContext={timeContext} />
+      {phase === 'interrupted' && (
         <Notice
           tone="danger"
           title="Chlorine fell below the level"
-          message="The hold starts again once it is back up."
+          message="The time so far doesn’t count. Start the hold again once chlorine is back up."
         />
       )}
-      {needsStart && !isInterrupted && !canStartHold(conditions) && (
-        <Notice message="The timer can start once a reading shows that the level is reached." />
-      )}
-      {needsStart && !canStartHold(conditions) && (
-        <ChlorineToLevelCard poolId={pool.id} levelPpm={incident.holdPpm} />
-      )}
+      {preparation && <Notice title={preparation.title} message={preparation.message} />}
+      {preparation?.allowsChlorine && <ChlorineToLevelCard poolId={pool.id} levelPpm={incident.holdPpm} />}
       <HoldConditions conditions={conditions} />
-      {canEdit && !isComplete && (
+      {canEdit && phase !== 'complete' && (
         <Button
           label="End without a complete hold"
           variant="text"
           size="small"
-          onPress={() => void endEarly()}
+          onPress={() => void updates.endEarly()}
         />
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ReadOnlyScreen } from '../../components/compliance/EditorPoolGate';
+import { RoleRequiredScreen } from '../../components/RoleRequiredScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { usePoolContext } from '../../hooks/usePoolContext';
 import type { RootScreenProps } from '../navigation/routes';
@@ -16,7 +16,7 @@ export function IncidentScreen({ route }: RootScreenProps<'Incident'>): ReactEle
     return <IncidentResponse context={context} incident={context.summary.activeIncident} />;
   }
   return context.role === 'viewer' ? (
-    <ReadOnlyScreen title="Report contamination" />
+    <RoleRequiredScreen requiredRole="editor" title="Report contamination" />
   ) : (
     <IncidentForm context={context} />
   );

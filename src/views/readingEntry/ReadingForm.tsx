@@ -8,8 +8,11 @@ import { LsiHero } from '../../components/readings/LsiHero';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { FieldError } from '../../components/TextField';
+import { useAppSelector } from '../../hooks/useAppStore';
 import type { PoolContext } from '../../hooks/usePoolContext';
+import { selectProperties } from '../../store/records/selectors';
 import { summarizeLsi } from '../../utils/readings/lsiSummary';
+import { listHoldParameters } from '../../utils/compliance/contamination';
 import { getFormFields, parseMeasurements } from '../../utils/readings/readingForm';
 import type { ReadingFormErrors } from '../../utils/readings/readingSchema';
 import { CHECK_IDS, isParameterId } from '../../utils/records/parameters';
@@ -33,10 +36,15 @@ interface ReadingFormProps {
 }
 
 export function ReadingForm({ context, reading, onSaved }: ReadingFormProps): ReactElement {
-  const { pool, units, role } = context;
+  const { pool, property, units, role } = context;
+  // Pools of different properties often share a name.
+  const hasSeveralProperties = useAppSelector((state) => selectProperties(state).length > 1);
   // Fixed when the form opens: a sync must not change the meaning of typed text, or hide a filled field.
   const [formContext] = useState({ units, original: reading });
-  const [fieldIds] = useState(() => getFormFields(pool, reading));
+  const [fieldIds] = useState(() => {
+    const holdFields = listHoldParameters(context.summary.activeIncident, units);
+    return getFormFields({ fields: [...pool.fields, ...holdFields] }, reading);
+  });
   const parameterIds = fieldIds.filter(isParameterId);
   const checkIds = CHECK_IDS.filter((checkId) => fieldIds.includes(checkId));
   const focus = useInputFocus();
@@ -64,7 +72,7 @@ export function ReadingForm({ context, reading, onSaved }: ReadingFormProps): Re
     <Screen
       kind="form"
       title={reading ? 'Edit reading' : 'New reading'}
-      subtitle={`${pool.name} · ${formatVolume(pool.volumeGallons, units)}`}
+      subtitle={`${pool.name} · ${hasSeveralProperties ? property.name : formatVolume(pool.volumeGallons, units)}`}
       headerAction={<TimeButton {...fieldProps} time={values.time} />}
       pinnedContent={
         <>

@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ClosureWarningNotice } from '../../components/compliance/ClosureWarningNotice';
-import { EditorPoolGate } from '../../components/compliance/EditorPoolGate';
 import { PoolEventFields } from '../../components/compliance/PoolEventFields';
-import { PoolStatusNotice } from '../../components/compliance/PoolStatusNotice';
+import { CorrectionsButton, PoolStatusNotice } from '../../components/compliance/PoolStatusNotice';
 import { Notice } from '../../components/Notice';
+import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';
@@ -30,9 +30,9 @@ const TITLE = 'Reopen';
 
 export function ReopenPoolScreen({ route }: RootScreenProps<'ReopenPool'>): ReactElement {
   return (
-    <EditorPoolGate poolId={route.params.poolId} title={TITLE}>
+    <PoolGate requiredRole="editor" poolId={route.params.poolId} title={TITLE}>
       {(context) => <ReopenContent context={context} />}
-    </EditorPoolGate>
+    </PoolGate>
   );
 }
 
@@ -59,9 +59,15 @@ function ReopenContent({ context }: { context: PoolContext }): ReactElement {
       {summary.activeIncident ? (
         <PoolStatusNotice poolId={pool.id} />
       ) : (
-        <ClosureWarningNotice warnings={warnings} />
+        <ClosureWarningNotice warnings={warnings}>
+          {summary.latestReading && <CorrectionsButton reading={summary.latestReading} />}
+        </ClosureWarningNotice>
       )}
-      <Footnote>You can reopen once a reading is within the closure limits.</Footnote>
+      <Footnote>
+        {summary.activeIncident
+          ? 'You can reopen once the response is finished.'
+          : 'You can reopen once a reading is within the closure limits.'}
+      </Footnote>
     </Screen>
   );
 }

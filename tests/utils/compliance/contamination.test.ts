@@ -2,14 +2,23 @@ import {
   canStartHold,
   getHold,
   getHoldConditions,
+  getHoldPhase,
   isHoldComplete,
-  isHoldInterrupted,
   mayContainStabilizer,
 } from '../../../src/utils/compliance/contamination';
-import { buildIncident, buildPool, buildPoolSummary, NOW, NOW_MS } from '../../support/builders';
+import { getHoldPreparation } from '../../../src/utils/compliance/holdPreparation';
+import {
+  buildIncident,
+  buildPool,
+  buildPoolSummary,
+  buildReading,
+  NOW,
+  NOW_MS,
+} from '../../support/builders';
 import { buildSummaryOfReading } from './summaryBuilder';
 
 const MINUTE_MS = 60_000;
+const STABILIZED_DIARRHEA = { kind: 'diarrhea', hasStabilizer: true, holdPpm: 20 } as const;
 
 function canStartWith(values, incident = buildIncident()) {
   return canStartHold(getHoldConditions(incident, buildSummaryOfReading(values), 'us'));
@@ -33,17 +42,19 @@ it('lets the hold start once a reading shows the level', () => {
 });
 
 it('does not let the hold start from a reading before the incident', () => {
-  expect(canStartWith({ fc: 3, takenAt: '2027-03-14T08:00:00.000Z' })).toBe(false);
+  expect(canStartWith({ fc: 3, ph: 7.4, takenAt: '2027-03-14T08:00:00.000Z' })).toBe(false);
 });
 
 it('does not let the hold start while pH is above 7.5', () => {
   expect(canStartWith({ fc: 3, ph: 7.8 })).toBe(false);
 });
 
-it('does not let a diarrhea hold start until stabilizer is diluted', () => {
-  const incident = buildIncident({ kind: 'diarrhea', hasStabilizer: true, holdPpm: 20 });
+it('does not let the hold start without a pH test', () => {
+  expect(canStartWith({ fc: 3, ph: null })).toBe(false);
+});
 
-  expect(canStartWith({ fc: 20, cya: 30 }, incident)).toBe(false);
+it.each([30, null])('does not let a diarrhea hold start with stabilizer at %s', (cya) => {
+  expect(canStartWith({ fc: 20, ph: 7.4, cya }, buildIncident(STABILIZED_DIARRHEA))).toBe(false);
 });
 
 it.each([
@@ -53,8 +64,40 @@ it.each([
   expect(isHoldComplete(buildIncident({ holdStartedAt: NOW }), NOW_MS + minutes * MINUTE_MS)).toBe(expected);
 });
 
-it('interrupts the hold when chlorine falls below its level', () => {
-  const summary = buildSummaryOfReading({ fc: 1.5, takenAt: '2027-03-14T09:50:00.000Z' });
+it.each([
+  [{ fc: 1.5 }, 'interrupted'],
+  [{ fc: 2, bounds: { fc: 'below' } }, 'interrupted'],
+  [{ fc: 2 }, 'complete'],
+  [{ fc: null }, 'complete'],
+])('after %j during the hold and a good reading after it, reports the hold as %s', (values, expected) => {
+  const readings = [
+    buildReading({ ...values, takenAt: '2027-03-14T09:50:00.000Z' }),
+    buildReading({ fc: 3, takenAt: '2027-03-14T09:55:00.000Z' }),
+  ];
 
-  expect(isHoldInterrupted(buildIncident({ holdStartedAt: NOW }), summary)).toBe(true);
+  expect(getHoldPhase(buildIncident({ holdStartedAt: NOW }), readings, NOW_MS + 30 * MINUTE_MS)).toBe(
+    expected,
+  );
+});
+
+describe('getHoldPreparation', () => {
+  function getPreparationFor(values, incident = buildIncident()) {
+    const summary = buildSummaryOfReading(values);
+    return getHoldPreparation(getHoldConditions(incident, summary, 'us'), summary);
+  }
+
+  it('gives the drain in place of a chlorine dose that it would remove', () => {
+    const preparation = getPreparationFor({ fc: 3, cya: 40 }, buildIncident(STABILIZED_DIARRHEA));
+
+    expect(preparation.allowsChlorine).toBe(false);
+    expect(preparation.message).toContain('Replace a third of the water, 3 times over');
+  });
+
+  it('allows no chlorine below pH 6.5', () => {
+    expect(getPreparationFor({ fc: 0, ph: 6.2 }).allowsChlorine).toBe(false);
+  });
+
+  it('asks for a lower pH before chlorine', () => {
+    expect(getPreparationFor({ fc: 0, ph: 7.8 }).title).toBe('First, lower pH to 7.5');
+  });
 });

@@ -81,6 +81,36 @@ describe('earlier additions', () => {
     expect(plan.advice[0].wait.endsAtMs).toBe(NOW_MS + 7 * HOUR_MS);
   });
 
+  it.each([
+    ['muriaticAcid', 20, 40],
+    ['cyanuricAcid', 39, 10],
+  ])('aerates, and gives no soda ash, when logged %s has lowered pH', (productId, amount, cya) => {
+    const plan = buildPlan({ ta: 90, cya }, { additions: [buildProductAddition(productId, amount)] });
+
+    expect(listStepProducts(plan)).toEqual(['aeration']);
+  });
+
+  it('sizes acid for pH alone while the bicarbonate awaits a retest', () => {
+    const additions = [buildProductAddition('sodiumBicarbonate', 20, -60)];
+
+    expect(buildPlan({ ph: 8, ta: 50 }, { additions }).waterAfter.ph).toBeCloseTo(7.5, 1);
+  });
+
+  it('gives no acid from a pH that was measured after a logged shock', () => {
+    const earlierReading = { fc: 3, takenAt: formatMinutesFromNow(-180) };
+    const additions = [buildProductAddition('liquidChlorine', 128, -120)];
+
+    const plan = buildPlan({ fc: null, ph: 8.2 }, { earlierReading, additions });
+
+    expect(plan.advice).toContainEqual({ parameterId: 'ph', reason: 'unreliablePh' });
+  });
+
+  it('asks for a retest of a pH that cannot be predicted after dichlor', () => {
+    const plan = buildPlan({ fc: 1, ta: null }, { additions: [buildProductAddition('dichlor', 4.8)] });
+
+    expect(plan.advice).toEqual([{ parameterId: 'ph', reason: 'changedByAddition' }]);
+  });
+
   it('neither repeats nor neutralizes a logged breakpoint dose', () => {
     const plan = buildPlan({ fc: 2, cc: 0.8 }, { additions: [buildProductAddition('liquidChlorine', 64.2)] });
 
@@ -156,7 +186,7 @@ describe('edits', () => {
     const chosenAmount = { productId: 'muriaticAcid', amount: 12.8 };
 
     const { steps } = buildEditedPlan(
-      { ph: 8, ta: 70 },
+      { ph: 7.8, ta: 70 },
       { type: 'amountChosen', stepId: 'lowerPh', chosenAmount },
     );
 

@@ -109,5 +109,5 @@ it('does not let an editor delete', async () => {
 it('shows a viewer no form', async () => {
   await openForm({ role: 'viewer' });
 
-  expect(await screen.findByText('You have view-only access')).toBeVisible();
+  expect(await screen.findByText('You have read-only access')).toBeVisible();
 });

@@ -1,10 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { closePool, reopenPool, reportIncident } from '../../../src/store/compliance/thunks';
+import { saveIncident } from '../../../src/store/records/eventThunks';
 import { selectPool, selectPoolSummary } from '../../../src/store/records/selectors';
 import { runSync } from '../../../src/store/sync/thunks';
+import { getReadingLocator } from '../../../src/utils/readings/readingLocator';
 import { NOW } from '../../support/builders';
 import { addMemberDevice, createStoreWithPool } from '../../support/createSignedInStore';
+import { formatMinutesFromNow } from '../../support/dosingBuilders';
 import { renderScreen } from '../../support/renderApp';
+import { readAllRecords } from '../../support/storeActions';
 
 const buildStamp = ({ pool }) => ({ poolId: pool.id, at: NOW, utcOffsetMinutes: 0, initials: 'JM' });
 const getSummary = ({ store, pool }) => selectPoolSummary(store.getState(), pool.id);
@@ -60,6 +64,77 @@ it('asks what happened before it records a contamination', async () => {
   await pressButton('Close pool and respond');
 
   expect(await screen.findByText('Choose what happened')).toBeOnTheScreen();
+});
+
+describe('during a contamination', () => {
+  async function createStoreWithIncident(options, holdStartedAt: string | null = null) {
+    const device = await createStoreWithPool(options);
+    const report = { ...buildStamp(device), at: formatMinutesFromNow(-60), hasStabilizer: false, note: '' };
+    await device.store.dispatch(reportIncident({ ...report, kind: 'vomit' }));
+    await device.store.dispatch(saveIncident({ ...getSummary(device).activeIncident, holdStartedAt }));
+    return device;
+  }
+
+  async function openInterruptedHold() {
+    const readings = [
+      { fc: 1, takenAt: formatMinutesFromNow(-40) },
+      { fc: 3, ph: 7.4 },
+    ];
+    const device = await createStoreWithIncident({ readings }, formatMinutesFromNow(-50));
+    await renderScreen(device, 'Incident', { poolId: device.pool.id });
+    await screen.findByText('Chlorine fell below the level');
+    return device;
+  }
+
+  it('restarts an interrupted hold, although chlorine is back up and its time has passed', async () => {
+    const device = await openInterruptedHold();
+
+    await pressButton('Start the hold again');
+
+    await waitFor(() => expect(getSummary(device).activeIncident.holdStartedAt).toBe(NOW));
+  });
+
+  it('does not record an interrupted hold as served when the response is ended', async () => {
+    const device = await openInterruptedHold();
+
+    await pressButton('End without a complete hold');
+    await pressButton('End the response');
+
+    await waitFor(() => expect(getSummary(device).activeIncident).toBeNull());
+    expect((await readAllRecords(device, device.pool.id)).incidents).toMatchObject([{ holdStartedAt: null }]);
+  });
+
+  it('offers free chlorine in the reading form of a bromine pool', async () => {
+    const device = await createStoreWithIncident({
+      pool: { sanitizer: 'bromine', fields: ['bromine', 'ph'] },
+    });
+
+    await renderScreen(device, 'ReadingEntry', { poolId: device.pool.id });
+
+    expect(await screen.findByLabelText('Free chlorine')).toBeOnTheScreen();
+  });
+
+  it('does not advise lowering chlorine on an earlier reading', async () => {
+    const readings = [{ fc: 20, takenAt: formatMinutesFromNow(-30) }, { fc: 20 }];
+    const device = await createStoreWithIncident({ readings });
+
+    await renderScreen(device, 'ReadingDetail', getReadingLocator(device.readings[0]));
+
+    await screen.findByText('Contamination: keep swimmers out');
+    expect(screen.queryByText(/Stop the chlorine feed/)).toBeNull();
+  });
+});
+
+it('leads from a closure warning to the chlorine dose, also after a later reading without chlorine', async () => {
+  const readings = [
+    { fc: 0, takenAt: formatMinutesFromNow(-10) },
+    { fc: null, ph: 7.5 },
+  ];
+  await renderScreen(await createStoreWithPool({ readings }), 'Tabs', { screen: 'Properties' });
+
+  await pressButton('See what to do');
+
+  expect(await screen.findByText('Bring chlorine to 1.0 ppm')).toBeOnTheScreen();
 });
 
 it('saves a closure limit typed in °C', async () => {

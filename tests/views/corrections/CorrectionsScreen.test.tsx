@@ -53,6 +53,21 @@ it('shows the steps with their volume and wait, and the expected result', async 
   expect(screen.getByLabelText('Chlorine 3.0, from 1.0')).toBeVisible();
 });
 
+it('puts a wait between the dose to the chlorine minimum and acid', async () => {
+  await openCorrections({ fc: 0, ph: 7.9 });
+
+  expect(
+    await screen.findByText('Leave 1 hour between the chlorine above and any product below'),
+  ).toBeVisible();
+});
+
+it('says why the dose to the chlorine minimum is higher with much stabilizer', async () => {
+  await openCorrections({ fc: 0, cya: 135 });
+
+  expect(await screen.findByText('Bring chlorine to 3.0 ppm')).toBeVisible();
+  expect(screen.getByText(/because stabilizer may be at most 45 times the chlorine/)).toBeVisible();
+});
+
 it('says so when nothing needs correcting', async () => {
   await openCorrections({});
 

@@ -1,8 +1,7 @@
+import { PRODUCTS } from '../../chemistry/products';
 import type { ProductId } from '../../records/types';
 import { addsStabilizer, getChosenProduct } from '../purposes';
-import type { DoseRequest } from '../safeDose';
-import { PRODUCTS } from '../../chemistry/products';
-import { isAddedAfter } from '../waterEstimate';
+import { type DoseRequest, isTooAcidicForChlorine } from '../safeDose';
 import {
   appendAdvice,
   appendDose,
@@ -10,6 +9,8 @@ import {
   getGapToIdeal,
   getStatus,
   getValueStatus,
+  hasDoseStep,
+  hasLoggedAddition,
   hasStep,
   isRemoved,
   isStabilizerAllowed,
@@ -48,6 +49,9 @@ function appendChlorine(
   purpose: 'raiseFc' | 'breakpoint',
   request: Omit<DoseRequest, 'productId'>,
 ): PlanDraft {
+  if (isTooAcidicForChlorine(draft.water.ph ?? draft.context.measurements.ph?.value, draft.bounds.ph)) {
+    return appendAdvice(draft, { parameterId: 'fc', reason: 'tooAcidicForChlorine' });
+  }
   const productId = getChosenProduct(draft.context.productChoices, purpose);
   const details = purpose === 'breakpoint' ? { requiresRetest: true } : {};
   const next = appendDose(draft, purpose, { ...request, productId }, details);
@@ -80,21 +84,20 @@ function planBreakpoint(draft: PlanDraft): PlanDraft {
   if (['low', 'high'].includes(getStatus(draft, 'ph'))) {
     return appendAdvice(draft, { parameterId: 'cc', reason: 'breakpointNeedsPh' });
   }
-  return appendChlorine(draft, 'breakpoint', {
-    requiredPpm: targetPpm - water.fc,
-    maxPpm: MAX_BREAKPOINT_PPM,
-  });
+  const requiredPpm = targetPpm - water.fc;
+  const { ceilingPpm } = PRODUCTS.liquidChlorine;
+  // A dose within the ceiling is not confirmed, so an amount that the user chooses must stay within it too.
+  const maxPpm = requiredPpm > ceilingPpm ? MAX_BREAKPOINT_PPM : ceilingPpm;
+  return appendChlorine(draft, 'breakpoint', { requiredPpm, maxPpm });
 }
 
 /** True if chlorine is high on purpose: for an incident, or after an addition that no test has checked. */
-function isRaisedDeliberately({ context, steps }: PlanDraft): boolean {
-  const { hasActiveIncident, additions, measurements } = context;
-  const { fc } = measurements;
-  const productIds = [
-    ...additions.filter((addition) => fc && isAddedAfter(addition, fc)).map(({ productId }) => productId),
-    ...steps.flatMap((step) => (step.kind === 'dose' ? [step.dose.productId] : [])),
-  ];
-  return hasActiveIncident || productIds.some((productId) => PRODUCTS[productId].family === 'chlorine');
+function isRaisedDeliberately(draft: PlanDraft): boolean {
+  return (
+    draft.context.hasActiveIncident ||
+    hasLoggedAddition(draft, 'chlorine', 'fc') ||
+    hasDoseStep(draft, 'chlorine')
+  );
 }
 
 function planHighChlorine(draft: PlanDraft): PlanDraft {

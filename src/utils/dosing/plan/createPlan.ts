@@ -87,6 +87,9 @@ function findRemainingReason(draft: PlanDraft, parameterId: ParameterId): Advice
   if (status === 'onTarget' || isAwaitingRetest || (parameterId === 'cc' && hasStep(draft, 'breakpoint'))) {
     return null;
   }
+  if (water[parameterId] == null) {
+    return 'changedByAddition';
+  }
   if (status === 'unknown' || bounds[parameterId] === 'below') {
     return 'inexactValue';
   }

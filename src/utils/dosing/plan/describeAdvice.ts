@@ -2,7 +2,7 @@ import { PARAMETERS } from '../../records/parameters';
 import type { ParameterId } from '../../records/types';
 import type { TimeContext } from '../../time/formatTime';
 import { formatValueWithUnit } from '../../units/parameterUnits';
-import { describePendingRetest, REFUSAL_MESSAGES } from '../describeDose';
+import { describePendingRetest, REFUSAL_MESSAGES, TOO_ACIDIC_MESSAGE } from '../describeDose';
 import { MAX_BREAKPOINT_PPM } from './chlorine';
 import { BREAKPOINT_RETEST_HOURS } from './schedule';
 import type { Advice, AdviceReason, PlanContext } from './types';
@@ -12,6 +12,8 @@ const MESSAGES: Record<AdviceReason, string> = {
   awaitsRetest: 'Retest before adding more.',
   notMeasuredToday: 'Out of target, going by an earlier test. Test it again before you correct it.',
   inexactValue: 'There is no exact test result to work from. Retest with a kit that covers this range.',
+  changedByAddition: 'What was added since has moved it. Retest it, and alkalinity too.',
+  tooAcidicForChlorine: TOO_ACIDIC_MESSAGE,
   fillWaterTooHigh:
     'Your fill water is above the target too, so replacing water can’t reach it. Use softer water, or raise the target.',
   wouldScale: 'Adding calcium now would form scale. Lower pH or alkalinity first.',

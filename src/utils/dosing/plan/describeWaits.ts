@@ -1,6 +1,9 @@
+import { PRODUCTS } from '../../chemistry/products';
+import type { PoolKind, ProductId } from '../../records/types';
 import { formatDuration, type TimeContext } from '../../time/formatTime';
 import { MINUTE_MS } from '../../time/localTime';
 import { formatEpochTime } from '../describeDose';
+import { getWaitMs } from '../waits';
 import { getRetestHours } from './schedule';
 import type { PlanStep } from './types';
 
@@ -30,4 +33,18 @@ export function describeWaitBefore(
   }
   const isWaitLonger = step.waitMs > getRetestHours(previousStep) * 60 * MINUTE_MS;
   return `${describeRetest(previousStep)}. ${isWaitLonger ? `Wait ${wait}. ` : ''}What follows may change.`;
+}
+
+/** The dose to the chlorine minimum is outside the plan, so the schedule has no wait between it and the first product. */
+export function describeWaitAfterMinimumDose(
+  productId: ProductId,
+  steps: PlanStep[],
+  kind: PoolKind,
+): string | null {
+  const firstProductId = steps.find((step) => step.kind === 'dose')?.dose.productId;
+  if (!firstProductId || PRODUCTS[firstProductId].family === 'chlorine') {
+    return null;
+  }
+  const duration = formatDuration(getWaitMs(productId, firstProductId, kind) / MINUTE_MS);
+  return `Leave ${duration} between the chlorine above and any product below`;
 }

@@ -1,5 +1,5 @@
 /** Queries and pure updates of a plan under construction, shared by the planning stages. */
-import { PRODUCTS } from '../../chemistry/products';
+import { type ProductFamily, PRODUCTS } from '../../chemistry/products';
 import type { ParameterId, ProductId } from '../../records/types';
 import { getTargetStatus, type TargetStatus } from '../../targets/targetStatus';
 import { DAY_MS } from '../../time/localTime';
@@ -7,6 +7,7 @@ import { allowsStabilizer, PURPOSES } from '../purposes';
 import { calculateSafeDose, type DoseRequest } from '../safeDose';
 import type { Purpose } from '../types';
 import { findPendingRetest, findRunningWait, type Wait } from '../waits';
+import { isAddedAfter } from '../waterEstimate';
 import type { Advice, DoseStep, DraftStep, PlanContext, PlanDraft, StepId } from './types';
 
 /** True if the value was measured with the plan's reading, or within a day of it. Only such values are corrected. */
@@ -63,8 +64,21 @@ export function hasStep({ steps }: PlanDraft, stepId: StepId): boolean {
   return steps.some(({ id }) => id === stepId);
 }
 
-export function hasAcidStep({ steps }: PlanDraft): boolean {
-  return steps.some((step) => step.kind === 'dose' && PRODUCTS[step.dose.productId].family === 'acid');
+export function hasDoseStep({ steps }: PlanDraft, family: ProductFamily): boolean {
+  return steps.some((step) => step.kind === 'dose' && PRODUCTS[step.dose.productId].family === family);
+}
+
+/** True if a product of `family` was logged since `parameterId` was measured. */
+export function hasLoggedAddition(
+  { context: { additions, measurements } }: PlanDraft,
+  family: ProductFamily,
+  parameterId: ParameterId,
+): boolean {
+  const measurement = measurements[parameterId];
+  return additions.some(
+    (addition) =>
+      PRODUCTS[addition.productId].family === family && measurement && isAddedAfter(addition, measurement),
+  );
 }
 
 /** Returns the step that `draft` has in addition to `previousDraft`, if it is a dose. */
@@ -115,7 +129,9 @@ export function appendDose(
   }
   const chosen = context.edits.amounts[purpose];
   const chosenAmount = chosen?.productId === request.productId ? chosen.amount : undefined;
-  const dose = calculateSafeDose(context, draft, { ...request, chosenAmount });
+  // A breakpoint dose that falls short makes more combined chlorine.
+  const roundsDown = purpose !== 'breakpoint';
+  const dose = calculateSafeDose(context, draft, { ...request, chosenAmount, roundsDown });
   if (typeof dose === 'string') {
     return appendAdvice(draft, { parameterId, reason: dose });
   }

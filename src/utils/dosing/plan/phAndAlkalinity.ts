@@ -10,7 +10,8 @@ import {
   findAppendedDose,
   getGapToIdeal,
   getStatus,
-  hasAcidStep,
+  hasDoseStep,
+  hasLoggedAddition,
   hasStep,
   isRemoved,
 } from './draft';
@@ -23,6 +24,13 @@ const TA_ROUNDING_MARGIN_PPM = 0.1;
 
 function getIdealPh(draft: PlanDraft): number {
   return (draft.water.ph ?? 0) + getGapToIdeal(draft, 'ph');
+}
+
+/** Soda ash would restore the alkalinity that an acid removed. */
+function isSodaAshAllowed(draft: PlanDraft): boolean {
+  return (
+    !hasDoseStep(draft, 'acid') && !hasLoggedAddition(draft, 'acid', 'ph') && !isRemoved(draft, 'raisePh')
+  );
 }
 
 /** Returns the carbon, in ppm of bicarbonate, that separates the water from the ideal pH at `taRise` more alkalinity. */
@@ -75,7 +83,7 @@ function appendAlkalinityDose(draft: PlanDraft, bicarbonatePpm = getGapToIdeal(d
   const next = appendDose(draft, 'raiseTa', { productId, requiredPpm: getGapToIdeal(draft, 'ta') });
   const step = findAppendedDose(draft, next);
   const isPhKept =
-    step && step.dose.limit !== 'safePh' && getStatus(next, 'ph') !== 'high' && !hasAcidStep(draft);
+    step && step.dose.limit !== 'safePh' && getStatus(next, 'ph') !== 'high' && !hasDoseStep(draft, 'acid');
   return isPhKept || next.advice.some(({ parameterId, wait }) => parameterId === 'ta' && wait)
     ? next
     : appendDose(draft, 'raiseTa', request, { substitution: { productId, reason: 'phOutOfRange' } });
@@ -89,12 +97,26 @@ function isBicarbonateBlockedByPh(draft: PlanDraft, next: PlanDraft): boolean {
     : next.advice.some(({ parameterId, reason }) => parameterId === 'ta' && reason === 'unsafePh');
 }
 
+/** Bicarbonate goes first, sized to include what the acid removes. Acid goes first if pH has no room for that. */
+function planBicarbonateAndAcid(draft: PlanDraft): PlanDraft {
+  const taRise = getGapToIdeal(draft, 'ta');
+  const buffered = appendAlkalinityDose(draft, getCarbonGap(draft, taRise) ?? taRise);
+  const step = findAppendedDose(draft, buffered);
+  const bicarbonateFirst = appendPhDose(buffered, 'lowerPh');
+  if (step && step.dose.limit !== 'safePh' && hasStep(bicarbonateFirst, 'lowerPh')) {
+    return bicarbonateFirst;
+  }
+  const acidFirst = appendAlkalinityDose(appendAcidBeforeBicarbonate(draft));
+  // Acid that is sized for a bicarbonate step overshoots without that step.
+  return hasStep(acidFirst, 'raiseTa') ? acidFirst : appendAlkalinityDose(appendPhDose(draft, 'lowerPh'));
+}
+
 function planLowAlkalinity(draft: PlanDraft): PlanDraft {
   const next = appendAlkalinityDose(draft);
   if (getStatus(draft, 'ph') === 'high' || isBicarbonateBlockedByPh(draft, next)) {
-    return appendAlkalinityDose(appendAcidBeforeBicarbonate(draft));
+    return planBicarbonateAndAcid(draft);
   }
-  return getStatus(next, 'ph') === 'low' && !isRemoved(draft, 'raisePh')
+  return getStatus(next, 'ph') === 'low' && isSodaAshAllowed(draft)
     ? appendAlkalinityDose(draft, getBicarbonateBeforeSodaAsh(draft))
     : next;
 }
@@ -103,7 +125,7 @@ function planHighPh(draft: PlanDraft): PlanDraft {
   const next = appendPhDose(draft, 'lowerPh');
   const needsBicarbonate = getStatus(draft, 'ta') === 'onTarget' && getStatus(next, 'ta') === 'low';
   return needsBicarbonate && !isRemoved(draft, 'raiseTa') && !hasStep(draft, 'raiseTa')
-    ? appendAlkalinityDose(appendAcidBeforeBicarbonate(draft))
+    ? planBicarbonateAndAcid(draft)
     : next;
 }
 
@@ -111,10 +133,12 @@ function planHighPh(draft: PlanDraft): PlanDraft {
 function planLowPh(draft: PlanDraft): PlanDraft {
   const { ranges, edits } = draft.context;
   const taHeadroom = (ranges.ta?.max ?? Infinity) - (draft.water.ta ?? 0) - TA_ROUNDING_MARGIN_PPM;
-  // Soda ash would restore the alkalinity that the acid removed.
-  const allowsSodaAsh = taHeadroom >= 1 && !hasAcidStep(draft) && !isRemoved(draft, 'raisePh');
+  const allowsSodaAsh = taHeadroom >= 1 && isSodaAshAllowed(draft);
+  const isAlkalinityAtIdeal = ranges.ta !== undefined && getGapToIdeal(draft, 'ta') <= 0;
+  // Stabilizer takes days to dissolve, so the pH drop that it causes is not certain enough for a dose.
   const prefersAeration =
-    ranges.ta && getGapToIdeal(draft, 'ta') <= 0 && !edits.requestedPurposes.includes('raisePh');
+    (isAlkalinityAtIdeal || hasLoggedAddition(draft, 'stabilizer', 'ph')) &&
+    !edits.requestedPurposes.includes('raisePh');
   const aerated = appendAeration(draft, getIdealPh(draft), allowsSodaAsh);
   if (!allowsSodaAsh || (prefersAeration && (aerated !== draft || isRemoved(draft, 'aeration')))) {
     return aerated;
@@ -139,7 +163,7 @@ function planAlkalinity(draft: PlanDraft): PlanDraft {
 export function planPhAndAlkalinity(draft: PlanDraft): PlanDraft {
   const next = planAlkalinity(draft);
   const status = getStatus(next, 'ph');
-  if (status === 'high' && !hasAcidStep(next)) {
+  if (status === 'high' && !hasDoseStep(next, 'acid')) {
     return planHighPh(next);
   }
   return status === 'low' ? planLowPh(next) : next;

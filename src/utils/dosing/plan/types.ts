@@ -28,7 +28,6 @@ export interface PlanEdits {
 export interface PlanContext extends DosingContext {
   /** The time of the reading that the plan corrects. */
   takenAt: string;
-  hasActiveIncident: boolean;
   edits: PlanEdits;
   fillWater: FillWater;
 }
@@ -84,6 +83,8 @@ export type AdviceReason =
   | 'awaitsRetest'
   | 'notMeasuredToday'
   | 'inexactValue'
+  | 'changedByAddition'
+  | 'tooAcidicForChlorine'
   | 'fillWaterTooHigh'
   | 'wouldScale'
   | 'noStabilizer'
