@@ -19,6 +19,7 @@ export interface Header {
 const STARTS_WITH_DIGIT = /^\d/;
 /** A heading such as "Chemicals added", below which "Stabilizer" is a dose and not a test result. */
 const DOSE_GROUP_NAME = /\b(added|additions|doses?|dosage|dosing|used)\b/i;
+const RESULT_GROUP_NAME = /\b(tests?|readings?|results?)\b/i;
 
 /** Returns the row that names the most fields, joined with an adjacent row of units or group names. */
 export function findHeader(records: CsvRecord[]): Header {
@@ -43,7 +44,7 @@ function isGroupRow(cells: string[], header: string[]): boolean {
   if (!isLabelRow(cells) || cells.some((cell) => cell.endsWith(':'))) {
     return false;
   }
-  const hasDoseGroup = cells.slice(1).some((cell) => DOSE_GROUP_NAME.test(cell));
+  const hasDoseGroup = cells.slice(1).some((cell) => isDoseGroup(cell, cells));
   return (
     hasDoseGroup ||
     (countFilledCells(cells) > 1 && countFields(joinRows(cells, header)) >= countFields(header))
@@ -71,6 +72,12 @@ function isDetailLabel(cells: string[], index: number): boolean {
   return Boolean(cells[index]?.endsWith(':')) && /[^:]$/.test(cells[index + 1] ?? '');
 }
 
+/** "Chemicals" alone can head test results, unless another group of `groupNames` does. */
+function isDoseGroup(name: string, groupNames: string[]): boolean {
+  const isBesideResults = groupNames.some((other) => other !== name && RESULT_GROUP_NAME.test(other));
+  return DOSE_GROUP_NAME.test(name) || (/^chemicals\b/i.test(name) && isBesideResults);
+}
+
 function countFilledCells(cells: string[]): number {
   return cells.filter((cell) => cell !== '').length;
 }
@@ -94,7 +101,10 @@ function joinRows(upper: string[], lower: string[]): string[] {
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
     const upperCell = upper[index] ?? '';
     groupName = upperCell || groupName;
-    return joinNames(upperCell, groupName, lower[index] ?? '');
+    const lowerCell = lower[index] ?? '';
+    const isDose =
+      getFieldParameter(recognizeHeader(lowerCell)?.field ?? null) && isDoseGroup(groupName, upper);
+    return isDose ? `${lowerCell} added` : joinNames(upperCell, groupName, lowerCell);
   });
 }
 
@@ -103,9 +113,7 @@ function joinNames(upperCell: string, groupName: string, lowerCell: string): str
     return upperCell || lowerCell;
   }
   const fullName = `${groupName} ${lowerCell}`;
-  const isDose =
-    DOSE_GROUP_NAME.test(groupName) && getFieldParameter(recognizeHeader(lowerCell)?.field ?? null) !== null;
-  if (isDose || recognizeHeader(fullName) || isNonResultLabel(upperCell)) {
+  if (recognizeHeader(fullName) || isNonResultLabel(upperCell)) {
     return fullName;
   }
   return upperCell === '' || recognizeHeader(lowerCell) ? lowerCell : `${upperCell} (${lowerCell})`;

@@ -129,6 +129,7 @@ describe('layout', () => {
 
   it.each([
     ['above', [',,Chemicals added,', 'Date,pH,Calcium,Stabilizer,Initials']],
+    ['beside that of the tests, above', [',Tests,Chemicals,', 'Date,pH,Calcium,Stabilizer,Initials']],
     ['in', ['Date,pH,Chemicals added,,Initials', ',,Calcium,Stabilizer,']],
   ])('does not read doses as results, with their group name %s the header', (_name, headerLines) => {
     const { rows } = parseLines([...headerLines, '2025-07-07,7.4,5,4,JM']);
