@@ -77,6 +77,37 @@ test('the hold timer of a contamination survives a restart', async ({ openDevice
   await expect(page.getByText(/^24:\d\d$/)).toBeVisible();
 });
 
+test('a contamination: dosed, held, finished and reopened, with no stale screen behind', async ({
+  openDevice,
+}) => {
+  const owner = await createAccount();
+  await owner.seedReadings(await owner.seedPool({ isIndoor: true }), [{ fc: 1, ph: 7.4 }]);
+  const device = await openDevice(owner);
+  const { page } = device;
+  await openPool(page);
+  await device.goOffline();
+  await getButton(page, 'Report contamination').click();
+  await page.getByRole('radio', { name: /^Vomit/ }).click();
+  await fillInputs(page, { Initials: 'JM' });
+  await getButton(page, 'Close pool and respond').click();
+
+  await getButton(page, 'Log as added').click();
+  await expect(page.getByRole('dialog')).toContainText('21.4 fl oz');
+  await getButton(page, 'Yes, I added it').click();
+  await getButton(page, 'Log a reading').click();
+  await saveReading(page, { 'Free chlorine': '2', pH: '7.4' });
+  await getButton(page, 'Open the response').click();
+  await getButton(page, 'Start the hold').click();
+  await expect(page.getByText(/^2[45]:\d\d$/)).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 26 * 60_000);
+  await getButton(page, 'Finish the response').click();
+  await getButton(page, 'Reopen').click();
+  await getButton(page, 'Reopen pool').click();
+
+  await expect(page.getByText('Main pool is open')).toBeVisible();
+  await expect(getButton(page, 'Pool settings')).toBeVisible();
+});
+
 test('a tap on a reminder opens the entry form of its pool', async ({ openDevice }) => {
   const owner = await createAccount();
   await owner.seedPool({ testTimes: ['08:00'] });

@@ -66,3 +66,29 @@ test('a step logged offline survives a restart, and counts in a colleague’s pl
   await getButton(page, 'Back').click();
   await expect(getButton(page, /fl oz muriatic acid/)).toBeVisible();
 });
+
+test('a new free account gets from its first test to a logged chlorine dose', async ({ openDevice }) => {
+  const { page } = await openDevice(await createAccount());
+  await getButton(page, 'Add property').click();
+  await fillInputs(page, { Name: 'Home' });
+  await getButton(page, 'Save property').click();
+  await getButton(page, 'Add a pool or spa').click();
+  await fillInputs(page, { Name: 'Backyard', Volume: '15,000' });
+  await getButton(page, 'Add pool').click();
+  await getButton(page, /^Log /).click();
+  await fillInputs(page, { 'Free chlorine': '0', pH: '7.6', Stabilizer: '40', Initials: 'JM' });
+  await getButton(page, 'Save reading').click();
+
+  await getButton(page, 'Correct').click();
+  await getButton(page, 'Got it').click();
+  await getButton(page, 'Log as added').click();
+  await getButton(page, 'Yes, I added it').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^32.1 fl oz liquid chlorine/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openCalculator(page);
+
+  await expect(page.getByText('16.1 fl oz', { exact: true })).toBeVisible();
+  await expect(page.getByText(/^Not before /)).toBeVisible();
+});

@@ -46,7 +46,7 @@ export function IncidentNotice({
         label="Open the response"
         variant="dangerOutline"
         size="small"
-        onPress={() => navigation.navigate('Incident', { poolId: incident.poolId })}
+        onPress={() => navigation.navigate('Incident', { poolId: incident.poolId }, { pop: true })}
       />
     </Notice>
   );

@@ -112,7 +112,7 @@ function ClosedNotice({ closure, poolName, canReopen, hasReason }: ClosedNoticeP
           label="Reopen"
           variant="outline"
           size="small"
-          onPress={() => navigation.navigate('ReopenPool', { poolId: closure.poolId })}
+          onPress={() => navigation.navigate('ReopenPool', { poolId: closure.poolId }, { pop: true })}
         />
       )}
     </Notice>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ProductSelect } from '../../components/dosing/ProductSelect';
 import { type ProductStrength, StrengthSheet } from '../../components/dosing/StrengthSheet';
 import { ListGroup } from '../../components/ListGroup';
@@ -24,11 +24,14 @@ export function WaterAndProduct({
   const poolOptions = usePoolOptions();
   const strengthSheet = useSheetState<ProductStrength>();
   const volume = formatVolume(context.pool.volumeGallons, context.units);
-  const waterOptions = [
-    // Only the selected option shows its short label.
-    ...poolOptions.map((option) => ({ ...option, shortLabel: `${option.shortLabel} · ${volume}` })),
-    { value: TYPED_VOLUME_ID, label: 'Type a volume' },
-  ];
+  const waterOptions = useMemo(
+    () => [
+      // Only the selected option shows its short label.
+      ...poolOptions.map((option) => ({ ...option, shortLabel: `${option.shortLabel} · ${volume}` })),
+      { value: TYPED_VOLUME_ID, label: 'Type a volume' },
+    ],
+    [poolOptions, volume],
+  );
   const strengthPercent = productId && getStrength(context.strengths, productId);
   const strength = `${formatStrengthInput(strengthPercent)}%`;
   if (poolOptions.length === 0 && productId === null) {
