@@ -48,6 +48,12 @@ body {
   flex-direction: column;
 }
 
+/* A covered screen keeps its size on a phone. Without a size, its list would render every row. */
+#root [style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A phone draws neither focus rings nor scrollbars that take up width. */
 * {
   outline: none;
@@ -59,6 +65,12 @@ body {
 input,
 textarea {
   min-width: 0;
+}
+
+/* Native text in a row keeps its width unless its style sets `flexShrink`, where a browser's always shrinks. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  max-width: 100%;
 }
 
 .html-viewer {

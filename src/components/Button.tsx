@@ -15,6 +15,7 @@ const VARIANTS = {
   danger: { background: 'danger', foreground: 'onPrimary', border: 'transparent' },
   dangerOutline: { background: 'surface', foreground: 'danger', border: 'border' },
   onHero: { background: 'onHero', foreground: 'brand', border: 'transparent' },
+  onHeroTonal: { background: 'heroOverlay', foreground: 'onHero', border: 'transparent' },
 } satisfies Record<string, Record<'background' | 'foreground' | 'border', ColorName>>;
 
 interface ButtonProps {

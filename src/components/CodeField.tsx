@@ -30,5 +30,6 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  input: { ...TEXT_STYLES.fieldValue, letterSpacing: 10, textAlign: 'center' },
+  // A line height moves the text of an iOS input off its center.
+  input: { ...TEXT_STYLES.fieldValue, lineHeight: undefined, letterSpacing: 10, textAlign: 'center' },
 });

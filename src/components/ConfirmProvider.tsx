@@ -1,16 +1,15 @@
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
-import Modal from 'react-native-modal';
+import { Keyboard, ScrollView } from 'react-native';
 import { ConfirmContext, type ConfirmRequest } from '../hooks/useConfirm';
+import { BaseModal } from './BaseModal';
 import { Button } from './Button';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { RADII, SPACING } from './theme/tokens';
-import { createThemedStyles, useColors } from './theme/useTheme';
+import { createThemedStyles } from './theme/useTheme';
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const [isVisible, setIsVisible] = useState(false);
   const resolveRequest = useRef<((isConfirmed: boolean) => void) | null>(null);
@@ -33,19 +32,17 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <Modal
+        <BaseModal
+          label={request.title}
           isVisible={isVisible}
-          aria-label={request.title}
-          onBackdropPress={() => closeDialog(false)}
-          onBackButtonPress={() => closeDialog(false)}
+          onClose={() => closeDialog(false)}
+          // The stack focuses a form's input again after a prevented back swipe, and the keyboard would cover the buttons.
+          onModalShow={Keyboard.dismiss}
           animationIn="fadeIn"
           animationOut="fadeOut"
           animationInTiming={150}
           animationOutTiming={100}
-          backdropTransitionOutTiming={1}
-          backdropColor={colors.scrim}
-          backdropOpacity={0.55}
-          statusBarTranslucent
+
           style={styles.modal}
         >
           <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
@@ -68,7 +65,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
               />
             </Column>
           </ScrollView>
-        </Modal>
+        </BaseModal>
       )}
     </ConfirmContext>
   );

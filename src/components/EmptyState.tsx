@@ -37,7 +37,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           {message}
         </Text>
       </Column>
-      {children}
+      {children ? <Column style={styles.actions}>{children}</Column> : null}
     </Column>
   );
 }
@@ -63,6 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: SPACING.xl,
     paddingBottom: 2 * SPACING.xl,
   },
+  actions: { minWidth: 180, maxWidth: '100%' },
   circle: {
     width: 88,
     height: 88,

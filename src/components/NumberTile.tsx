@@ -1,11 +1,14 @@
-import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useFocusState } from '../hooks/useFocusState';
 import { Row } from './Stack';
 import { getMaxFontScale, Text } from './Text';
+import { FieldError } from './TextField';
 import { RADII, SPACING, TEXT_STYLES } from './theme/tokens';
 import { createThemedStyles, useColors } from './theme/useTheme';
 
-const PLACEHOLDER = '–';
+/** Gives an empty line its height. */
+const ZERO_WIDTH_SPACE = '\u200B';
 
 interface NumberTileProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -33,15 +36,15 @@ export function NumberTile(props: NumberTileProps): ReactElement {
     status,
     hint,
     error,
+    placeholder = '–',
     ref,
-    onFocus,
-    onBlur,
+
     ...inputProps
   } = props;
   const styles = useStyles();
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState(inputProps);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   return (
     <Pressable
@@ -61,7 +64,7 @@ export function NumberTile(props: NumberTileProps): ReactElement {
         <View style={styles.inputArea}>
           {/* An invisible copy of the value positions the unit, because an input cannot size itself to its text. */}
           <Text aria-hidden variant="fieldValue" color="transparent" numberOfLines={1}>
-            {value || PLACEHOLDER}
+            {value || placeholder || ZERO_WIDTH_SPACE}
           </Text>
           <Text aria-hidden variant="secondary" color="textMuted" numberOfLines={1}>
             {unit}
@@ -76,29 +79,19 @@ export function NumberTile(props: NumberTileProps): ReactElement {
             returnKeyType="done"
             maxLength={10}
             selectTextOnFocus
-            placeholder={isFocused ? '' : PLACEHOLDER}
+            placeholder={isFocused ? '' : placeholder}
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.water}
             cursorColor={colors.primary}
             maxFontSizeMultiplier={getMaxFontScale('fieldValue')}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
+
             style={[StyleSheet.absoluteFill, styles.input]}
             {...inputProps}
+            {...focusHandlers}
           />
         </View>
       </Row>
-      {!!error && (
-        <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
-          {error}
-        </Text>
-      )}
+      {!!error && <FieldError message={error} style={styles.error} />}
       {typeof hint !== 'string' && hint}
       {typeof hint === 'string' && !error && (
         <Text variant="caption" color="textMuted">
@@ -125,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
   focused: { paddingHorizontal: 12, paddingVertical: 8, borderWidth: 2, borderColor: colors.primary },
   invalid: { paddingHorizontal: 12, paddingVertical: 8, borderWidth: 2, borderColor: colors.danger },
   label: { flexShrink: 1 },
+  error: { paddingHorizontal: 0 },
   inputArea: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs, overflow: 'hidden' },
   input: { ...TEXT_STYLES.fieldValue, lineHeight: undefined, width: '100%', padding: 0, color: colors.text },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from './Button';
-import { SaveFailedNotice } from './readings/SaveFailedNotice';
+import { SaveFailedNotice } from './SaveFailedNotice';
 
 interface SaveFooterProps {
   label: string;

@@ -7,12 +7,11 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FOCUSED_INPUT_MARGIN } from '../hooks/useScrollToFocusedInput';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SPACING } from './theme/tokens';
 import { createThemedStyles } from './theme/useTheme';
-
-/** Room below a focused input for its hint or error. */
-const FOCUSED_INPUT_MARGIN = 48;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays below the header while the content scrolls. */
@@ -57,12 +56,12 @@ export function Screen(props: ScreenProps): ReactElement {
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View
+          <ScreenFooter
+            bottomInset={bottomInset}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}
           >
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -74,12 +73,4 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   pinned: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 }));

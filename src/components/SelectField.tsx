@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { SelectTrigger, type SelectVariant } from './SelectTrigger';
@@ -37,10 +37,12 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
   );
 }
 
-function renderItems(options: readonly SelectOption<string>[]): ReactElement[] {
-  return options.map((option) => (
-    <Picker.Item key={option.value} value={option.value} label={option.label} />
-  ));
+/** A service company has hundreds of pools, which must not render again with every keystroke in a form. */
+function usePickerItems(options: readonly SelectOption<string>[]): ReactElement[] {
+  return useMemo(
+    () => options.map(({ value, label }) => <Picker.Item key={value} value={value} label={label} />),
+    [options],
+  );
 }
 
 function WheelSelect<Value extends string>(
@@ -48,6 +50,7 @@ function WheelSelect<Value extends string>(
 ): ReactElement {
   const { label, options, value, onChange, isDisabled, trigger, valueLabel } = props;
   const styles = useStyles();
+  const items = usePickerItems(options);
   const [isOpen, setIsOpen] = useState(false);
   const [draftValue, setDraftValue] = useState(value);
 
@@ -69,6 +72,8 @@ function WheelSelect<Value extends string>(
         role="combobox"
         aria-label={label}
         aria-valuetext={valueLabel}
+        // VoiceOver has no trait for this role.
+        accessibilityHint="Opens a list of choices"
         disabled={isDisabled}
         onPress={openSheet}
         style={styles.container}
@@ -77,7 +82,7 @@ function WheelSelect<Value extends string>(
       </Touchable>
       <Sheet title={label} isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <Picker selectedValue={draftValue} onValueChange={setDraftValue} itemStyle={styles.wheelItem}>
-          {renderItems(options)}
+          {items}
         </Picker>
         <Button label="Done" onPress={confirmDraft} />
       </Sheet>
@@ -90,6 +95,7 @@ function DropdownSelect<Value extends string>(
 ): ReactElement {
   const { label, options, value, onChange, isDisabled, trigger } = props;
   const styles = useStyles();
+  const items = usePickerItems(options);
   return (
     <View style={[styles.container, isDisabled && styles.disabled]}>
       <View aria-hidden>{trigger}</View>
@@ -102,7 +108,7 @@ function DropdownSelect<Value extends string>(
           onValueChange={(newValue) => onChange(newValue)}
           style={styles.dropdown}
         >
-          {renderItems(options)}
+          {items}
         </Picker>
       </View>
     </View>

@@ -2,13 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
+import { BaseModal } from './BaseModal';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { RADII, SPACING } from './theme/tokens';
-import { createThemedStyles, useColors } from './theme/useTheme';
+import { createThemedStyles } from './theme/useTheme';
 
 interface SheetProps {
   title: string;
@@ -21,21 +22,17 @@ interface SheetProps {
 
 export function Sheet({ title, isVisible, onClose, onHidden, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const { scrollRef, contentRef, onScrollViewLayout } = useScrollToFocusedInput(isVisible);
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <BaseModal
+      label={title}
       isVisible={isVisible}
-      aria-label={title}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
-      backdropColor={colors.scrim}
-      backdropOpacity={0.55}
+      onClose={onClose}
+      onHidden={onHidden}
       animationInTiming={220}
       animationOutTiming={180}
-      backdropTransitionOutTiming={1}
-      statusBarTranslucent
+
       style={[styles.modal, { marginTop: insets.top + SPACING.xl }]}
     >
       <KeyboardAvoidingView
@@ -44,16 +41,18 @@ export function Sheet({ title, isVisible, onClose, onHidden, children }: SheetPr
         style={styles.sheet}
       >
         <Row style={styles.header}>
-          <Text role="heading" variant="cardTitle" style={styles.title}>
+          <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.3} style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>{children}</View>
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={onScrollViewLayout}>
+          <View ref={contentRef} style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            {children}
+          </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </BaseModal>
   );
 }
 

@@ -1,5 +1,13 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type Ref, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+} from 'react-native';
+import { useFocusState } from '../hooks/useFocusState';
 import { Column } from './Stack';
 import { getMaxFontScale, Text } from './Text';
 import { FONTS, OPACITY, RADII, SIZES, SPACING } from './theme/tokens';
@@ -19,14 +27,13 @@ export function TextField({
   hint,
   error,
   suffix,
-  onFocus,
-  onBlur,
+
   style,
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState(props);
   return (
     <Column gap="xs">
       <Text aria-hidden variant="label" color="textMuted" style={styles.note}>
@@ -49,16 +56,10 @@ export function TextField({
           maxFontSizeMultiplier={getMaxFontScale('body')}
           // On iOS this adds a Done bar to the numeric keypads, which have no return key.
           returnKeyType={props.multiline ? 'default' : 'done'}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+
           style={[styles.input, props.multiline && styles.multiline, style]}
           {...props}
+          {...focusHandlers}
         />
         {suffix !== undefined && (
           <Text color="textMuted" style={styles.suffix}>
@@ -79,10 +80,20 @@ export function TextField({
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+export function FieldError({
+  message,
+  style,
+}: {
+  message: string;
+  style?: StyleProp<TextStyle>;
+}): ReactElement {
   const styles = useStyles();
+  // `Text` ignores `aria-live`, and iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <Text role="alert" aria-live="polite" variant="captionStrong" color="danger" style={styles.note}>
+    <Text role="alert" variant="captionStrong" color="danger" style={[styles.note, style]}>
       {message}
     </Text>
   );

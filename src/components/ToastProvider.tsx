@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ShowToast, ToastContext, type ToastKind } from '../hooks/useToast';
 import { Icon } from './Icon';
@@ -37,14 +38,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_MARGIN }]}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.container, { bottom: insets.bottom + BOTTOM_MARGIN }]}
+        >
           <Row gap="sm" role="status" style={[styles.toast, toast.kind === 'error' && styles.error]}>
             <Icon source={toast.kind === 'error' ? CircleAlert : CircleCheck} color="background" />
             <Text variant="label" color="background" style={styles.message}>
               {toast.message}
             </Text>
           </Row>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );

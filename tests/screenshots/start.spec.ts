@@ -43,6 +43,30 @@ test('properties of the demo owner', async ({ openDevice }) => {
   await captureState(device, 'propertyForm-delete');
 });
 
+test('many properties', async ({ openDevice }) => {
+  const owner = await createAccount();
+  for (const name of [
+    'Alder Court',
+    'Birch Club',
+    'Cedar Inn',
+    'Harbor Hotel',
+    'Oak Ridge HOA',
+    'Westside Fitness',
+  ]) {
+    const { id: propertyId } = await owner.seedProperty({ name });
+    await owner.seedPool({ propertyId, testTimes: ['00:00'], createdAt: '2020-01-01T00:00:00.000Z' });
+  }
+  const device = await openDevice(owner);
+  await expect(getButton(device.page, 'Show 1 more due test')).toBeVisible();
+  await captureState(device, 'properties-many');
+
+  await fillInputs(device.page, { 'Find a property or pool': 'oak' });
+  await captureState(device, 'properties-search');
+
+  await fillInputs(device.page, { 'Find a property or pool': 'lagoon' });
+  await captureState(device, 'properties-noMatch');
+});
+
 test('first use', async ({ openDevice }) => {
   const device = await openDevice(await createAccount());
   const { page } = device;

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { listScreenRows, type ScreenRow } from '../../utils/logbook/screenTable';
 import type { PoolMonth } from '../../utils/logbook/types';
 import type { Reading } from '../../utils/records/types';
 import { SPACING } from '../theme/tokens';
+import { VirtualList } from '../VirtualList';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
 import { useTableLayout } from './useTableLayout';
@@ -47,13 +47,12 @@ export function LogbookTable({ poolMonth, header, onOpenReading }: LogbookTableP
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (item === HEAD_ITEM ? item : item.row.key)}
       getItemType={(item) => (item === HEAD_ITEM ? item : 'row')}
       stickyHeaderIndices={items.length > 0 ? STICKY_INDICES : undefined}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}
     />

@@ -20,7 +20,7 @@ import { LsiChip } from './LsiChip';
 
 /** At the normal text size. With less room, the control beside the text moves below it. */
 const MIN_NAME_WIDTH = 130;
-const MIN_STAMP_WIDTH = 100;
+const MIN_STAMP_WIDTH = 140;
 
 interface PoolCardProps {
   poolId: string;

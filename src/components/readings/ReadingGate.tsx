@@ -3,7 +3,7 @@ import { type PoolContext, usePoolContext } from '../../hooks/usePoolContext';
 import { useReading } from '../../hooks/useReading';
 import type { ReadingLocator } from '../../utils/readings/readingLocator';
 import type { Addition, Reading } from '../../utils/records/types';
-import { ReadErrorState } from '../logbook/ReadErrorState';
+import { ReadErrorState } from '../ReadErrorState';
 import { Screen } from '../Screen';
 import { Skeleton } from '../Skeleton';
 import { UnavailableScreen } from '../UnavailableScreen';

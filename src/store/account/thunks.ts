@@ -1,5 +1,5 @@
 import { getResponseData } from '../../utils/api/client';
-import type { DeletionSummary } from '../../utils/api/teamTypes';
+import type { DeletionSummary } from '../../utils/api/types';
 import { saveProfile } from '../session/accountThunks';
 import { eraseAccountData } from '../session/thunks';
 import type { AppThunk } from '../types';

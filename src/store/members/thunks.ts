@@ -1,6 +1,6 @@
 import { getResponseData } from '../../utils/api/client';
 import { ApiError } from '../../utils/api/errors';
-import type { InviteRequest, Member, MemberList } from '../../utils/api/teamTypes';
+import type { InviteRequest, Member, MemberList } from '../../utils/api/types';
 import { selectMembershipId, selectSyncStatus } from '../sync/selectors';
 import { dismissRevocation, runSync } from '../sync/thunks';
 import type { AppThunk } from '../types';

@@ -12,3 +12,7 @@ export type PropertyStatus = Schemas['PropertyStatus'];
 export type PullPage = Schemas['PullResponse'];
 export type ChangeResult = Schemas['ChangeResult'];
 export type ErrorBody = Schemas['ErrorBody'];
+export type Member = Schemas['Member'];
+export type MemberList = Schemas['MemberList'];
+export type InviteRequest = Schemas['InviteRequest'];
+export type DeletionSummary = Schemas['DeletionSummary'];

@@ -15,3 +15,7 @@ export const PLANS: readonly Plan[] = [
 export function findPlan(productId: string | null): Plan | undefined {
   return PLANS.find((plan) => plan.productId === productId);
 }
+
+export function hasLargerPlan(seatLimit: number): boolean {
+  return PLANS.some((plan) => plan.seatCount > seatLimit);
+}

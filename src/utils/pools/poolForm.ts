@@ -1,12 +1,11 @@
 import { type AnyObjectSchema, object, string } from 'yup';
+import { nameSchema } from '../nameSchema';
 import type { Pool, UnitSystem } from '../records/types';
 import { getDefaultFields } from '../targets/poolDefaults';
 import { formatNumber } from '../units/numbers';
 import { parseVolumeInput } from '../units/parseInput';
 import { convertToDisplayVolume } from '../units/volume';
 import { getFieldsForSanitizer } from './poolFields';
-
-const MAX_NAME_LENGTH = 80;
 
 export interface PoolFormValues extends Pick<Pool, 'name' | 'kind' | 'surface' | 'isIndoor' | 'sanitizer'> {
   /** Text as typed, in gallons or liters. */
@@ -30,10 +29,7 @@ export function getInitialPoolValues(pool: Pool | undefined, units: UnitSystem):
 
 export function createPoolSchema(units: UnitSystem): AnyObjectSchema {
   return object({
-    name: string()
-      .trim()
-      .required('Enter a name')
-      .max(MAX_NAME_LENGTH, `Keep the name to ${MAX_NAME_LENGTH} characters`),
+    name: nameSchema,
     volume: string().test('volume', (text, { createError }) => {
       const { value, error } = parseVolumeInput(text ?? '', units);
       return value !== null || createError({ message: error ?? 'Enter the volume' });

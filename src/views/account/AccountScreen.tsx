@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -11,19 +11,20 @@ import { RequestErrorNotice } from '../../components/team/RequestErrorNotice';
 import { TextField } from '../../components/TextField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useToast } from '../../hooks/useToast';
 import { changeDisplayName } from '../../store/account/thunks';
 import { selectUser } from '../../store/session/selectors';
+import { nameSchema } from '../../utils/nameSchema';
 import type { RootScreenProps } from '../navigation/routes';
 
-const formSchema = object({
-  displayName: string().trim().required('Enter a name').max(80, 'Use at most 80 characters'),
-});
+const formSchema = object({ displayName: nameSchema });
 
 export function AccountScreen({ navigation }: RootScreenProps<'Account'>): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const user = useAppSelector(selectUser);
   const { formik, submit, isSaving, saveError } = useRecordForm({
@@ -32,7 +33,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
     save: ({ displayName }) => dispatch(changeDisplayName(displayName.trim())),
     onSaved: () => {
       showToast('Name saved');
-      navigation.goBack();
+      leaveScreen();
     },
   });
   return (
@@ -51,6 +52,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
       <OfflineNotice action="change your account" />
       <TextField
         label="Name"
+        placeholder="Your name or job title"
         hint="Your team sees it in the member list and beside your edits."
         value={formik.values.displayName}
         error={formik.submitCount > 0 ? formik.errors.displayName : null}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { NumberTile } from '../../components/NumberTile';
-import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
+import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -27,9 +27,9 @@ const TITLE = 'Closure limits';
 
 export function ClosureLimitsScreen({ route }: RootScreenProps<'ClosureLimits'>): ReactElement {
   return (
-    <OwnerPoolGate poolId={route.params.poolId} title={TITLE}>
+    <PoolGate requiredRole="owner" poolId={route.params.poolId} title={TITLE}>
       {(context) => <ClosureLimitsForm context={context} />}
-    </OwnerPoolGate>
+    </PoolGate>
   );
 }
 

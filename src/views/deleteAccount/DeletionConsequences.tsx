@@ -8,9 +8,12 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectPendingCount } from '../../store/sync/selectors';
-import type { DeletionSummary } from '../../utils/api/teamTypes';
+import type { DeletionSummary } from '../../utils/api/types';
 import { STORE_NAMES } from '../../utils/billing/planLabels';
 import { formatCount } from '../../utils/text';
+
+/** More rows would bury the warnings below them. */
+const MAX_LISTED_PROPERTY_COUNT = 10;
 
 export function DeletionConsequences({
   summary,
@@ -21,6 +24,7 @@ export function DeletionConsequences({
 }): ReactElement {
   const { ownedProperties, sharedPropertyCount, renewingStore } = summary;
   const pendingCount = useAppSelector(selectPendingCount);
+  const unlistedCount = ownedProperties.length - MAX_LISTED_PROPERTY_COUNT;
   const sharedText = `Readings you logged on ${formatCount(sharedPropertyCount, 'property', 'properties')} of other owners stay there, with your initials.`;
   return (
     <>
@@ -31,20 +35,29 @@ export function DeletionConsequences({
             subtitle={email}
             leading={<IconTile icon={UserRound} tone="danger" />}
           />
-          {ownedProperties.map(({ id, name, poolCount, readingCount, memberCount }) => (
+          {ownedProperties
+            .slice(0, MAX_LISTED_PROPERTY_COUNT)
+            .map(({ id, name, poolCount, readingCount, memberCount }) => (
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={[
+                  formatCount(poolCount, 'pool or spa', 'pools and spas'),
+                  formatCount(readingCount, 'reading'),
+                  memberCount > 0 && `access for ${formatCount(memberCount, 'member')}`,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+                leading={<IconTile icon={Building} tone="danger" />}
+              />
+            ))}
+          {unlistedCount > 0 && (
             <ListRow
-              key={id}
-              title={name}
-              subtitle={[
-                formatCount(poolCount, 'pool or spa', 'pools and spas'),
-                formatCount(readingCount, 'reading'),
-                memberCount > 0 && `access for ${formatCount(memberCount, 'member')}`,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              title={formatCount(unlistedCount, 'more property', 'more properties')}
+              subtitle="With all pools, readings and members"
               leading={<IconTile icon={Building} tone="danger" />}
             />
-          ))}
+          )}
         </ListGroup>
       </Section>
       {pendingCount > 0 && (

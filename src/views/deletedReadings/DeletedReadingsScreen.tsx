@@ -1,17 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
-import { ReadErrorState } from '../../components/logbook/ReadErrorState';
+import { PoolGate } from '../../components/PoolGate';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { RestoreButton } from '../../components/readings/RestoreButton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
+import { VirtualList } from '../../components/VirtualList';
 import { useDeletedReadings } from '../../hooks/useDeletedReadings';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -25,9 +25,9 @@ const TITLE = 'Deleted readings';
 
 export function DeletedReadingsScreen({ route }: RootScreenProps<'DeletedReadings'>): ReactElement {
   return (
-    <OwnerPoolGate poolId={route.params.poolId} title={TITLE}>
+    <PoolGate requiredRole="owner" poolId={route.params.poolId} title={TITLE}>
       {(context) => <DeletedReadings {...context} />}
-    </OwnerPoolGate>
+    </PoolGate>
   );
 }
 
@@ -54,7 +54,7 @@ function DeletedReadings({ pool, units }: PoolContext): ReactElement {
   }
   return (
     <Screen title={TITLE} subtitle={pool.name} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={readings}
         keyExtractor={(reading) => reading.id}
         contentContainerStyle={styles.content}

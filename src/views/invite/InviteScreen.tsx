@@ -9,21 +9,23 @@ import { OfflineNotice } from '../../components/team/OfflineNotice';
 import { RequestErrorNotice } from '../../components/team/RequestErrorNotice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useToast } from '../../hooks/useToast';
 import { inviteMember } from '../../store/members/thunks';
 import { selectProperty } from '../../store/records/selectors';
-import type { InviteRequest, Member } from '../../utils/api/teamTypes';
+import type { InviteRequest, Member } from '../../utils/api/types';
 import { emailSchema } from '../../utils/emailSchema';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../utils/roleLabels';
 import type { RootScreenProps } from '../navigation/routes';
 
 const formSchema = object({ email: emailSchema });
 
-export function InviteScreen({ navigation, route }: RootScreenProps<'Invite'>): ReactElement {
+export function InviteScreen({ route }: RootScreenProps<'Invite'>): ReactElement {
   const { propertyId } = route.params;
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const property = useAppSelector((state) => selectProperty(state, propertyId));
   const { formik, submit, isSaving, saveError } = useRecordForm<InviteRequest, Member>({
@@ -32,7 +34,7 @@ export function InviteScreen({ navigation, route }: RootScreenProps<'Invite'>): 
     save: ({ email, role }) => dispatch(inviteMember(propertyId, { email: email.trim(), role })),
     onSaved: ({ email }) => {
       showToast(`Invite sent to ${email}`);
-      navigation.goBack();
+      leaveScreen();
     },
   });
   return (

@@ -6,7 +6,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
 import { LogbookTable } from '../../components/logbook/LogbookTable';
-import { ReadErrorState } from '../../components/logbook/ReadErrorState';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { Skeleton } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { SPACING } from '../../components/theme/tokens';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExportPdfButton } from '../../components/logbook/ExportPdfButton';
 import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
-import { ReadErrorState } from '../../components/logbook/ReadErrorState';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Avatar, IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import type { Member } from '../../utils/api/teamTypes';
+import type { Member } from '../../utils/api/types';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { formatAge } from '../../utils/time/formatTime';
 

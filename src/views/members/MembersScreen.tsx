@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
-import { OwnerOnlyScreen } from '../../components/readings/OwnerPoolGate';
+import { RoleRequiredScreen } from '../../components/RoleRequiredScreen';
 import { Screen } from '../../components/Screen';
 import { Footnote, Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
@@ -14,12 +14,14 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequest } from '../../hooks/useRequest';
+import { useSheetState } from '../../hooks/useSheetState';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { fetchMembers } from '../../store/members/thunks';
 import { selectEffectiveRole, selectProperty } from '../../store/records/selectors';
 import { selectSyncStatus } from '../../store/sync/selectors';
 import { describeApiError } from '../../utils/api/errors';
-import type { Member } from '../../utils/api/teamTypes';
+import type { Member } from '../../utils/api/types';
+import { hasLargerPlan } from '../../utils/billing/plans';
 import type { Property } from '../../utils/records/types';
 import type { RootScreenProps } from '../navigation/routes';
 import { MemberRow } from './MemberRow';
@@ -38,7 +40,11 @@ export function MembersScreen({ route }: RootScreenProps<'Members'>): ReactEleme
   if (!property) {
     return <UnavailableScreen recordName="property" />;
   }
-  return role === 'owner' ? <MemberListScreen property={property} /> : <OwnerOnlyScreen title="Members" />;
+  return role === 'owner' ? (
+    <MemberListScreen property={property} />
+  ) : (
+    <RoleRequiredScreen requiredRole="owner" title="Members" />
+  );
 }
 
 function MemberListScreen({ property: { id: propertyId, name } }: { property: Property }): ReactElement {
@@ -52,14 +58,9 @@ function MemberListScreen({ property: { id: propertyId, name } }: { property: Pr
   // A sync follows every change of the team, and a return to this screen follows an invite.
   const { data: list, error, reload } = useRequest(load, `${lastSyncedAt} ${isFocused}`);
   const getActions = useMemberActions(reload);
-  const [selected, setSelected] = useState<Member | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const actionSheet = useSheetState<Member>();
   const hasFreeSeat = list !== null && list.usedSeatCount < list.seatLimit;
-
-  function openActions(member: Member): void {
-    setSelected(member);
-    setIsSheetVisible(true);
-  }
+  const canGetSeat = hasFreeSeat || (list !== null && hasLargerPlan(list.seatLimit));
 
   return (
     <Screen
@@ -69,7 +70,7 @@ function MemberListScreen({ property: { id: propertyId, name } }: { property: Pr
         <Button
           label="Invite"
           icon={UserPlus}
-          isDisabled={!isOnline || list === null}
+          isDisabled={!isOnline || !canGetSeat}
           onPress={() =>
             hasFreeSeat
               ? navigation.navigate('Invite', { propertyId })
@@ -95,7 +96,7 @@ function MemberListScreen({ property: { id: propertyId, name } }: { property: Pr
                     key={member.id}
                     member={member}
                     nowMs={now.at}
-                    onPress={isOnline && member.role !== 'owner' ? () => openActions(member) : undefined}
+                    onPress={isOnline && member.role !== 'owner' ? () => actionSheet.open(member) : undefined}
                   />
                 ))}
               </ListGroup>
@@ -108,12 +109,12 @@ function MemberListScreen({ property: { id: propertyId, name } }: { property: Pr
           Editors log readings and add chemicals. Read-only members see readings, trends and logbooks.
         </Footnote>
       )}
-      {selected && (
+      {actionSheet.value && (
         <ActionSheet
-          title={selected.displayName ?? selected.email}
-          actions={getActions(selected)}
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
+          title={actionSheet.value.displayName ?? actionSheet.value.email}
+          actions={getActions(actionSheet.value)}
+          isVisible={actionSheet.isVisible}
+          onClose={actionSheet.close}
         />
       )}
     </Screen>

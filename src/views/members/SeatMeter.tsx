@@ -7,20 +7,34 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../components/theme/tokens';
 import { createThemedStyles } from '../../components/theme/useTheme';
-import type { MemberList } from '../../utils/api/teamTypes';
-import { PLANS } from '../../utils/billing/plans';
+import type { MemberList } from '../../utils/api/types';
+import { hasLargerPlan } from '../../utils/billing/plans';
 
-export function SeatMeter({ seatLimit, usedSeatCount }: Omit<MemberList, 'members'>): ReactElement {
+type Seats = Omit<MemberList, 'members'>;
+
+function explainSeats({ seatLimit, usedSeatCount }: Seats): string | null {
+  if (usedSeatCount < seatLimit) {
+    return null;
+  }
+  if (usedSeatCount === 0) {
+    return 'Each person you invite takes one seat.';
+  }
+  return usedSeatCount > seatLimit
+    ? 'Everyone here keeps their access. New invites need a free seat.'
+    : 'Removing a member or cancelling an invite frees a seat.';
+}
+
+export function SeatMeter({ seatLimit, usedSeatCount }: Seats): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const hasLargerPlan = PLANS.some((plan) => plan.seatCount > seatLimit);
+  const explanation = explainSeats({ seatLimit, usedSeatCount });
   return (
     <Card style={styles.card}>
       <Row justify="space-between" gap="none" wrap style={styles.heading}>
         <Text variant="bodyStrong">
           {seatLimit === 0 ? 'Your plan has no seats' : `${usedSeatCount} of ${seatLimit} seats used`}
         </Text>
-        {hasLargerPlan && (
+        {hasLargerPlan(seatLimit) && (
           <Button
             label="Add seats"
             variant="text"
@@ -37,11 +51,9 @@ export function SeatMeter({ seatLimit, usedSeatCount }: Omit<MemberList, 'member
           ))}
         </Row>
       )}
-      {(seatLimit === 0 || usedSeatCount > seatLimit) && (
+      {explanation !== null && (
         <Text variant="secondary" color="textMuted">
-          {usedSeatCount > 0
-            ? 'Everyone here keeps their access. New invites need a free seat.'
-            : 'Each person you invite takes one seat.'}
+          {explanation}
         </Text>
       )}
     </Card>

@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import { changeMemberRole, endMembership, resendInvite } from '../../store/members/thunks';
 import type { AppThunk } from '../../store/types';
 import { describeApiError } from '../../utils/api/errors';
-import type { Member } from '../../utils/api/teamTypes';
+import type { Member } from '../../utils/api/types';
 import { ROLE_DESCRIPTIONS } from '../../utils/roleLabels';
 
 /** Returns a function that lists what the owner can do with a member or an invite. */

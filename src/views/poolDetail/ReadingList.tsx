@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ReadErrorState } from '../../components/logbook/ReadErrorState';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
+import { VirtualList } from '../../components/VirtualList';
 import { useIsFirstSync } from '../../hooks/useIsFirstSync';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import type { ReadingListItem } from '../../utils/readings/readingList';
 import { formatDay, formatMonth } from '../../utils/time/formatTime';
-import { ListCell } from './ListCell';
 import { PoolOverview } from './PoolOverview';
 import { ReadingRow } from './ReadingRow';
 import { useReadingPages } from './useReadingPages';
@@ -64,16 +64,13 @@ export function ReadingList({ context }: { context: PoolContext }): ReactElement
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      CellRendererComponent={ListCell}
       // A covered list has no height, and would count as scrolled to its end.
       onEndReached={() => navigation.isFocused() && loadEarlierMonth()}
-      // A new reading must appear at the top, not above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<PoolOverview context={context} />}
       ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
       contentContainerStyle={styles.content}

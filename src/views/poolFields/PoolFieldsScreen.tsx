@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
+import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Footnote, Section } from '../../components/Section';
@@ -31,9 +31,9 @@ const FIELD_HINTS: Partial<Record<FieldId, string>> = {
 
 export function PoolFieldsScreen({ route }: RootScreenProps<'PoolFields'>): ReactElement {
   return (
-    <OwnerPoolGate poolId={route.params.poolId} title={TITLE}>
+    <PoolGate requiredRole="owner" poolId={route.params.poolId} title={TITLE}>
       {({ pool }) => <PoolFieldsForm pool={pool} />}
-    </OwnerPoolGate>
+    </PoolGate>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { SaveFooter } from '../../components/SaveFooter';
@@ -49,11 +49,6 @@ export function PoolForm({ property, pool }: { property: Property; pool: Pool | 
   const { values, setFieldValue } = formik;
   const errors = formik.submitCount > 0 ? formik.errors : {};
 
-  function openCalculator(): void {
-    Keyboard.dismiss();
-    setIsCalculatorOpen(true);
-  }
-
   return (
     <Screen
       kind="form"
@@ -94,7 +89,7 @@ export function PoolForm({ property, pool }: { property: Property; pool: Pool | 
         icon={Ruler}
         variant="tonal"
         size="small"
-        onPress={openCalculator}
+        onPress={() => setIsCalculatorOpen(true)}
       />
       <ChoiceField
         label="Surface"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { OwnerOnlyScreen } from '../../components/readings/OwnerPoolGate';
+import { RoleRequiredScreen } from '../../components/RoleRequiredScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectEffectiveRole, selectPool, selectProperty } from '../../store/records/selectors';
@@ -15,7 +15,7 @@ export function PoolFormScreen({ route }: RootScreenProps<'PoolForm'>): ReactEle
     return <UnavailableScreen recordName={poolId ? 'pool' : 'property'} />;
   }
   if (role !== 'owner') {
-    return <OwnerOnlyScreen title="Pool details" />;
+    return <RoleRequiredScreen requiredRole="owner" title="Pool details" />;
   }
   return <PoolForm property={property} pool={pool ?? undefined} />;
 }

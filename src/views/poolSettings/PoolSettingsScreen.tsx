@@ -9,7 +9,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
+import { PoolGate } from '../../components/PoolGate';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import type { PoolContext } from '../../hooks/usePoolContext';
@@ -23,9 +23,9 @@ const TITLE = 'Pool settings';
 
 export function PoolSettingsScreen({ route }: RootScreenProps<'PoolSettings'>): ReactElement {
   return (
-    <OwnerPoolGate poolId={route.params.poolId} title={TITLE}>
+    <PoolGate requiredRole="owner" poolId={route.params.poolId} title={TITLE}>
       {(context) => <PoolSettings {...context} />}
-    </OwnerPoolGate>
+    </PoolGate>
   );
 }
 

@@ -1,44 +1,52 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { SyncBanner } from '../../components/SyncBanner';
 import { SPACING } from '../../components/theme/tokens';
+import { VirtualList } from '../../components/VirtualList';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { type PropertyPoolState, usePoolStates } from '../../hooks/usePoolStates';
+import { usePoolStates } from '../../hooks/usePoolStates';
 import { selectProperties } from '../../store/records/selectors';
-import type { Property } from '../../utils/records/types';
 import type { PropertiesScreenProps } from '../navigation/routes';
 import { FirstSyncCard } from './FirstSyncCard';
 import { InviteCards } from './InviteCards';
 import { NoProperties } from './NoProperties';
 import { PropertyCard } from './PropertyCard';
 import { RevocationNotices } from './RevocationNotices';
+import { SearchField } from './SearchField';
+import { type PropertyItem, searchProperties } from './searchProperties';
 import { TestNextCard } from './TestNextCard';
 import { UnsafePoolNotices } from './UnsafePoolNotices';
 
-interface PropertyItem {
-  property: Property;
-  poolStates: PropertyPoolState[];
-}
-
-function groupByProperty(properties: Property[], poolStates: PropertyPoolState[]): PropertyItem[] {
-  const items = new Map(
-    properties.map((property): [string, PropertyItem] => [property.id, { property, poolStates: [] }]),
-  );
-  for (const state of poolStates) {
-    items.get(state.property.id)?.poolStates.push(state);
-  }
-  return [...items.values()];
-}
+/** Fewer properties are quicker to scroll through. */
+const MIN_SEARCHABLE_COUNT = 5;
 
 export function PropertiesScreen({ navigation }: PropertiesScreenProps<'Properties'>): ReactElement {
   const properties = useAppSelector(selectProperties);
-  const poolStates = usePoolStates();
-  const items = useMemo(() => groupByProperty(properties, poolStates), [properties, poolStates]);
+  // A download changes some pool many times a second. Deferring the list lets taps go first.
+  const poolStates = useDeferredValue(usePoolStates());
+  const [query, setQuery] = useState('');
+  const isSearchable = properties.length >= MIN_SEARCHABLE_COUNT || query !== '';
+  const { items, matchingPoolStates } = useMemo(
+    () => searchProperties(properties, poolStates, query),
+    [properties, poolStates, query],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: PropertyItem }) => (
+      <View style={styles.item}>
+        <PropertyCard
+          {...item}
+          onPress={() => navigation.navigate('PropertyDetail', { propertyId: item.property.id })}
+        />
+      </View>
+    ),
+    [navigation],
+  );
   const notices = (
     <>
       <SyncBanner />
@@ -48,7 +56,7 @@ export function PropertiesScreen({ navigation }: PropertiesScreenProps<'Properti
     </>
   );
 
-  if (items.length === 0) {
+  if (properties.length === 0) {
     return (
       <Screen title="Properties" kind="tab">
         {notices}
@@ -61,6 +69,7 @@ export function PropertiesScreen({ navigation }: PropertiesScreenProps<'Properti
       title="Properties"
       kind="tab"
       isScrollable={false}
+      pinnedContent={isSearchable && <SearchField query={query} onChange={setQuery} />}
       headerAction={
         <IconButton
           icon={Plus}
@@ -70,26 +79,26 @@ export function PropertiesScreen({ navigation }: PropertiesScreenProps<'Properti
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.property.id}
         contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column>
             {notices}
-            <UnsafePoolNotices poolStates={poolStates} />
-            <TestNextCard poolStates={poolStates} />
+            <UnsafePoolNotices poolStates={matchingPoolStates} />
+            <TestNextCard poolStates={matchingPoolStates} />
           </Column>
         }
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <PropertyCard
-              {...item}
-              onPress={() => navigation.navigate('PropertyDetail', { propertyId: item.property.id })}
-            />
-          </View>
-        )}
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="Nothing matches"
+            message="Try part of a property’s or a pool’s name."
+          />
+        }
+        renderItem={renderItem}
       />
     </Screen>
   );

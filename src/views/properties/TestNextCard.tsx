@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
@@ -14,13 +14,19 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import { buildTestQueue, describeQueuedTest } from '../../utils/compliance/testQueue';
 import { formatCount } from '../../utils/text';
 
-export function TestNextCard({ poolStates }: { poolStates: PropertyPoolState[] }): ReactElement | null {
+export const TestNextCard = memo(function TestNextCard({
+  poolStates,
+}: {
+  poolStates: PropertyPoolState[];
+}): ReactElement | null {
   const navigation = useNavigation();
   const { clock } = usePlatform();
   const timeContext = useTimeContext();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { tests, hiddenDueCount } = buildTestQueue(
     poolStates.filter((state) => state.canLog),
     { nowMs: timeContext.now.at, zone: clock },
+    isExpanded ? Infinity : undefined,
   );
   if (tests.length === 0) {
     return null;
@@ -61,11 +67,14 @@ export function TestNextCard({ poolStates }: { poolStates: PropertyPoolState[] }
           );
         })}
         {hiddenDueCount > 0 && (
-          <Text variant="captionStrong" color="onHeroMuted">
-            {formatCount(hiddenDueCount, 'more test')} due
-          </Text>
+          <Button
+            label={`Show ${formatCount(hiddenDueCount, 'more due test')}`}
+            variant="onHeroTonal"
+            size="small"
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </Column>
     </HeroCard>
   );
-}
+});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
@@ -8,15 +7,16 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useToast } from '../../hooks/useToast';
 import { leaveProperty } from '../../store/members/thunks';
 import type { Property } from '../../utils/records/types';
 
 export function LeavePropertyRow({ property }: { property: Property }): ReactElement {
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const leave = useAsyncAction(async () => {
     const isConfirmed = await confirm({
@@ -28,7 +28,7 @@ export function LeavePropertyRow({ property }: { property: Property }): ReactEle
     if (isConfirmed) {
       await dispatch(leaveProperty(property.id));
       showToast(`You left ${property.name}`);
-      navigation.goBack();
+      leaveScreen();
     }
   });
   return (

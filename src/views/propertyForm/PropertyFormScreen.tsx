@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -11,13 +11,12 @@ import { useToast } from '../../hooks/useToast';
 import { selectUnitSystem } from '../../store/preferences/selectors';
 import { saveProperty } from '../../store/records/propertyThunks';
 import { selectProperty } from '../../store/records/selectors';
+import { nameSchema } from '../../utils/nameSchema';
 import type { RootScreenProps } from '../navigation/routes';
 import { ArchiveSection } from './ArchiveSection';
 import { DeletePropertyRow } from './DeletePropertyRow';
 
-const formSchema = object({
-  name: string().trim().required('Enter a name').max(80, 'Use at most 80 characters'),
-});
+const formSchema = object({ name: nameSchema });
 
 export function PropertyFormScreen({ navigation, route }: RootScreenProps<'PropertyForm'>): ReactElement {
   const { propertyId } = route.params;

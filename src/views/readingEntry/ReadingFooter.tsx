@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
-import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Row } from '../../components/Stack';
 import { FieldError } from '../../components/TextField';
 import { SPACING } from '../../components/theme/tokens';

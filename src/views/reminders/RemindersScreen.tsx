@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroupItem } from '../../components/ListGroup';
@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Footnote, Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
 import { SPACING } from '../../components/theme/tokens';
+import { VirtualList } from '../../components/VirtualList';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { type PropertyPoolState, usePoolStates } from '../../hooks/usePoolStates';
 import { selectUser } from '../../store/session/selectors';
@@ -37,11 +38,10 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>): R
 
   return (
     <Screen title="Test reminders" isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={poolStates}
         renderItem={renderItem}
         keyExtractor={({ pool }) => pool.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column style={styles.header}>

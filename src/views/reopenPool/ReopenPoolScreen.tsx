@@ -4,8 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ClosureWarningNotice } from '../../components/compliance/ClosureWarningNotice';
+import { CorrectionsButton } from '../../components/compliance/CorrectionsButton';
 import { PoolEventFields } from '../../components/compliance/PoolEventFields';
-import { CorrectionsButton, PoolStatusNotice } from '../../components/compliance/PoolStatusNotice';
+import { PoolStatusNotice } from '../../components/compliance/PoolStatusNotice';
 import { Notice } from '../../components/Notice';
 import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
@@ -60,7 +61,7 @@ function ReopenContent({ context }: { context: PoolContext }): ReactElement {
         <PoolStatusNotice poolId={pool.id} />
       ) : (
         <ClosureWarningNotice warnings={warnings}>
-          {summary.latestReading && <CorrectionsButton reading={summary.latestReading} />}
+          <CorrectionsButton context={context} warnings={warnings} />
         </ClosureWarningNotice>
       )}
       <Footnote>

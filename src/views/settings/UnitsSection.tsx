@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SaveFailedNotice } from '../../components/readings/SaveFailedNotice';
+import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Section } from '../../components/Section';
 import { UnitSystemControl } from '../../components/UnitSystemControl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';

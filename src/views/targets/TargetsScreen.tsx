@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
-import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
+import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';
@@ -29,9 +29,9 @@ const TITLE = 'Targets';
 
 export function TargetsScreen({ route }: RootScreenProps<'Targets'>): ReactElement {
   return (
-    <OwnerPoolGate poolId={route.params.poolId} title={TITLE}>
+    <PoolGate requiredRole="owner" poolId={route.params.poolId} title={TITLE}>
       {(context) => <TargetsForm {...context} />}
-    </OwnerPoolGate>
+    </PoolGate>
   );
 }
 

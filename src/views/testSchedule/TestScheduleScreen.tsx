@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { OwnerPoolGate } from '../../components/readings/OwnerPoolGate';
+import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -23,9 +23,9 @@ const TITLE = 'Test schedule';
 
 export function TestScheduleScreen({ route }: RootScreenProps<'TestSchedule'>): ReactElement {
   return (
-    <OwnerPoolGate poolId={route.params.poolId} title={TITLE}>
+    <PoolGate requiredRole="owner" poolId={route.params.poolId} title={TITLE}>
       {(context) => <TestScheduleForm context={context} />}
-    </OwnerPoolGate>
+    </PoolGate>
   );
 }
 

@@ -3,7 +3,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { TrendCard } from '../../components/charts/TrendCard';
 import type { TrendChartProps } from '../../components/charts/TrendChart';
 import { EmptyState } from '../../components/EmptyState';
-import { ReadErrorState } from '../../components/logbook/ReadErrorState';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { Skeleton } from '../../components/Skeleton';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import type { PoolContext } from '../../hooks/usePoolContext';

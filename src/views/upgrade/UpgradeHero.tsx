@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SIZES, SPACING } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import type { RootStackParamList } from '../navigation/routes';
 
@@ -24,22 +25,22 @@ const PITCHES: Record<UpgradeReason, string> = {
 };
 
 export function UpgradeHero({ reason }: { reason: UpgradeReason }): ReactElement {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const restore = useRestorePurchases(() => navigation.goBack());
+  const leaveScreen = useLeaveScreen();
+  const restore = useRestorePurchases(leaveScreen);
   return (
     <HeroCard style={[styles.hero, { paddingTop: insets.top + SPACING.sm }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <Row justify="space-between">
-        <IconButton icon={X} label="Close" color="onHero" onPress={() => navigation.goBack()} />
+        <IconButton icon={X} label="Close" color="onHero" onPress={leaveScreen} />
         <Touchable
           aria-label="Restore purchases"
           disabled={restore.isRunning}
           onPress={() => restore.run()}
           style={styles.restore}
         >
-          <Text variant="bodyStrong" color="onHero">
+          <Text variant="bodyStrong" color="onHero" maxFontSizeMultiplier={1.3}>
             {restore.isRunning ? 'Restoring…' : 'Restore'}
           </Text>
         </Touchable>
@@ -48,14 +49,16 @@ export function UpgradeHero({ reason }: { reason: UpgradeReason }): ReactElement
         <Text role="heading" variant="screenTitle" color="onHero">
           Clearwell Pro
         </Text>
-        <Text color="onHeroMuted">{PITCHES[reason]}</Text>
+        <Text color="onHeroMuted" maxFontSizeMultiplier={1.3}>
+          {PITCHES[reason]}
+        </Text>
       </Column>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: SPACING.md, borderRadius: 0, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
+  hero: { gap: SPACING.xs, borderRadius: 0, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
   restore: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.md },
   pitch: { paddingHorizontal: SPACING.lg },
 });

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { Skeleton } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { LegalLinks } from '../../components/team/LegalLinks';
@@ -15,6 +16,7 @@ import { createThemedStyles } from '../../components/theme/useTheme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useToast } from '../../hooks/useToast';
 import { type PurchaseOutcome, purchasePlan } from '../../store/billing/thunks';
@@ -25,24 +27,26 @@ import { PurchaseNotice } from './PurchaseNotice';
 import { UpgradeHero } from './UpgradeHero';
 import { usePlanSelection } from './usePlanSelection';
 
-export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>): ReactElement {
+export function UpgradeScreen({ route }: RootScreenProps<'Upgrade'>): ReactElement {
   const { reason } = route.params;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const { billing } = usePlatform();
   const { offers, reloadOffers, selectedOffer, selectProduct, currentProductId, otherStore } =
     usePlanSelection(reason === 'seats');
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const purchase = useAsyncAction(async (productId: string) => {
     setOutcome(null);
     const result = await dispatch(purchasePlan(productId));
     setOutcome(result);
     if (result.status === 'active' || result.status === 'deferred') {
       showToast(result.status === 'active' ? 'Your plan is active' : 'Your plan changes at the next renewal');
-      navigation.goBack();
+      leaveScreen();
     }
   });
   const canPurchase =
@@ -50,7 +54,11 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
 
   return (
     <Column gap="none" fill>
-      <ScrollView bounces={false}>
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={50}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.sm)}
+      >
         <UpgradeHero reason={reason} />
         <Column style={styles.content}>
           <ProBenefits />
@@ -77,10 +85,10 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
               />
             ))}
           </Column>
-          <LegalLinks />
         </Column>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+      {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
+      <ScreenFooter bottomInset={insets.bottom}>
         <PurchaseNotice outcome={outcome} />
         <RequestErrorNotice error={purchase.error} />
         <Button
@@ -95,19 +103,17 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
             {STORE_NAMES[billing.store]}, at least a day before it renews.
           </Text>
         )}
-      </View>
+        <View style={styles.legalLinks}>
+          <LegalLinks />
+        </View>
+      </ScreenFooter>
     </Column>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { padding: SPACING.lg, paddingBottom: 0 },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  content: { padding: SPACING.lg },
+  statusBarBackdrop: { position: 'absolute', width: '100%', backgroundColor: colors.heroStart },
+  // The links keep their touch targets, which overlap the space around them.
+  legalLinks: { marginTop: -SPACING.lg, marginBottom: -SPACING.md },
 }));

@@ -17,9 +17,10 @@ async function createDevice(options = {}) {
 }
 
 async function subscribe(device, reason = 'general') {
-  await renderScreen(device, 'Upgrade', { reason });
+  const navigation = await renderScreen(device, 'Upgrade', { reason });
   await screen.findByText(/^Renews at/);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: /Subscribe|Change plan/ })));
+  return navigation;
 }
 
 const getProductId = ({ store }) => selectEntitlement(store.getState()).productId;
@@ -102,4 +103,18 @@ it('blocks a purchase while the other store bills the account', async () => {
 
   await screen.findByText(/^Renews at/);
   expect(screen.getByRole('button', { name: 'Change plan' })).toBeDisabled();
+});
+
+it('leaves another screen open when a purchase finishes late', async () => {
+  const device = await createDevice();
+  let finishPurchase;
+  device.platform.billing.purchase = () => new Promise((resolve) => (finishPurchase = resolve));
+  const navigation = await subscribe(device);
+  await act(async () => navigation.goBack());
+  await act(async () => navigation.navigate('SafetyNotes'));
+
+  await act(async () => finishPurchase({ status: 'purchased', receipt: PRO_RECEIPT }));
+
+  await screen.findByText('Your plan is active');
+  expect(navigation.getCurrentRoute().name).toBe('SafetyNotes');
 });

@@ -1,6 +1,6 @@
 import NativePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DateTimePickerProps } from '../ports';
@@ -11,6 +11,8 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
   const [chosenMs, setChosenMs] = useState(valueMs);
+  // The keyboard is a window above every modal, and would cover the wheel.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>

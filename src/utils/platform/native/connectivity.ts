@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { MINUTE_MS } from '../../time/localTime';
 import type { Connectivity } from '../ports';
+import { lifecycle } from './lifecycle';
 
 export function createConnectivity(apiUrl: string): Connectivity {
   NetInfo.configure({
@@ -10,6 +11,12 @@ export function createConnectivity(apiUrl: string): Connectivity {
     reachabilityTest: (response) => Promise.resolve(response.ok),
     reachabilityShortTimeout: 10_000,
     reachabilityLongTimeout: 5 * MINUTE_MS,
+  });
+  // iOS sends no network event to an app in the background, so the state is stale when the app returns.
+  lifecycle.subscribe((isForeground) => {
+    if (isForeground) {
+      void NetInfo.refresh();
+    }
   });
 
   return {

@@ -65,3 +65,15 @@ it('reports a Wi-Fi network as offline until the API answers', async () => {
 
   expect(reports.at(-1)).toBe(true);
 });
+
+it('reads the state again on return to the foreground', async () => {
+  const nativeState = { ...NO_NETWORK };
+  const reports = await subscribe(nativeState);
+  Object.assign(nativeState, WIFI);
+
+  const [, changeAppState] = require('react-native').AppState.addEventListener.mock.lastCall;
+  changeAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(reports).toEqual([false, true]);
+});
