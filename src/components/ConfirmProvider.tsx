@@ -77,6 +77,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 0,
     width: '100%',
     maxWidth: 380,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADII.hero,
     backgroundColor: colors.surface,
   },

@@ -60,6 +60,11 @@ const useStyles = createThemedStyles((colors) => ({
   modal: { justifyContent: 'flex-end', margin: 0 },
   sheet: {
     flexShrink: 1,
+    // In the dark theme, only the border separates the sheet from the backdrop.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    marginHorizontal: -1,
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
     backgroundColor: colors.background,

@@ -5,6 +5,7 @@ import { object } from 'yup';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
 import { Notice } from '../../components/Notice';
+import { LegalLinks } from '../../components/team/LegalLinks';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -71,6 +72,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       <Text variant="secondary" color="textMuted" align="center">
         After you sign in once, it works without a signal.
       </Text>
+      <LegalLinks />
     </>
   );
 }

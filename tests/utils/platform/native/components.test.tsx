@@ -1,5 +1,6 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { AndroidDateTimePicker } from '../../../../src/utils/platform/native/AndroidDateTimePicker';
 import { HtmlViewer } from '../../../../src/utils/platform/native/HtmlViewer';
 import { IosDateTimePicker } from '../../../../src/utils/platform/native/IosDateTimePicker';
@@ -83,6 +84,14 @@ describe('IosDateTimePicker', () => {
     fireEvent(wheel, 'change', { nativeEvent: { timestamp: MARCH_12 } });
     return props;
   }
+
+  it('closes the keyboard', () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+    render(<IosDateTimePicker {...buildProps()} />);
+
+    expect(dismiss).toHaveBeenCalled();
+  });
 
   it('confirms the chosen time on Done', () => {
     const props = renderAndTurnWheel();
