@@ -109,7 +109,8 @@ export function putMembership({ database }: FakeState, fields: Omit<FakeMembersh
     ({ propertyId, email }) => propertyId === fields.propertyId && email === fields.email,
   );
   if (existing) {
-    return Object.assign(existing, fields);
+    const isRejoining = existing.status === 'revoked' && fields.status !== 'revoked';
+    return Object.assign(existing, fields, isRejoining ? { id: crypto.randomUUID() } : {});
   }
   const membership = { id: crypto.randomUUID(), ...fields };
   database.memberships.push(membership);

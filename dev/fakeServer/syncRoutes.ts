@@ -48,6 +48,7 @@ function buildStatus(state: FakeState, { entitlement, ...user }: FakeUser): Serv
       };
     }),
     revokedPropertyIds: listMemberships('revoked').map(({ propertyId }) => propertyId),
+    revokedMembershipIds: listMemberships('revoked').map(({ id }) => id),
     properties: listMemberships('active').map(({ id: membershipId, propertyId, role }) => ({
       id: propertyId,
       membershipId,

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any, ClassVar, Literal
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Double, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Double, MetaData, Text, func, make_url, select
 from sqlalchemy.orm import DeclarativeBase
 
 ENGINE_OPTIONS = {
@@ -37,3 +37,8 @@ db = SQLAlchemy(metadata=Base.metadata)
 
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def acquire_advisory_lock(name: str) -> None:
+    """Locks `name` until the transaction ends. It serializes the writers of a row that does not exist yet."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

@@ -2,6 +2,7 @@ from sqlalchemy import delete, select
 
 from clearwell.auth.codes import CodePurpose
 from clearwell.auth.models import EmailCode, User
+from clearwell.auth.users import delete_user
 from clearwell.database import db
 from clearwell.notifications import notify_account_changed
 from clearwell.properties.changes import lock_property
@@ -36,5 +37,5 @@ def delete_account(user: User) -> None:
     remove_authorship(user.id)
     db.session.execute(delete(Membership).where(is_own_membership))
     db.session.execute(delete(EmailCode).filter_by(email=user.email))
-    db.session.execute(delete(User).filter_by(id=user.id))
+    delete_user(user)
     notify_account_changed(user.id)

@@ -13,7 +13,7 @@ Store = Literal["apple", "google"]
 class User(Base):
     __tablename__ = "users"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
     # Verified, and in lower case.
     email: Mapped[str] = mapped_column(unique=True)
     # Empty until the user chooses one.
@@ -30,6 +30,14 @@ class User(Base):
     def public_name(self) -> str:
         """The name that other members see."""
         return self.display_name or self.email
+
+
+class RetiredUserId(Base):
+    """All that remains of a deleted account: a keyed hash of its id."""
+
+    __tablename__ = "retired_user_ids"
+
+    id_hash: Mapped[bytes] = mapped_column(primary_key=True)
 
 
 class EmailCode(Base):

@@ -6,6 +6,7 @@ from typing import TypeVar
 
 import jwt
 from cryptography import x509
+from cryptography.exceptions import UnsupportedAlgorithm
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from cryptography.x509.verification import ExtensionPolicy, PolicyBuilder, Store, VerificationError
 from pydantic import AwareDatetime, BaseModel, Field
@@ -15,6 +16,17 @@ from clearwell.billing.purchases import InvalidReceiptError, StorePayload
 # Apple's root also certifies developers' keys. Only these two markers set the App Store's own apart.
 RECEIPT_SIGNER_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")
 INTERMEDIATE_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
+
+INVALID_TOKEN_ERRORS = (
+    jwt.PyJWTError,
+    OverflowError,
+    ValueError,
+    VerificationError,
+    UnsupportedAlgorithm,
+    x509.DuplicateExtension,
+    x509.ExtensionNotFound,
+    x509.InvalidVersion,
+)
 
 
 class SignedPayload(StorePayload):
@@ -34,7 +46,7 @@ def verify_jws(token: str, root: x509.Certificate, payload_type: type[PayloadT])
         header = _Header.model_validate(jwt.get_unverified_header(token))
         payload = payload_type.model_validate(jwt.decode(token, options={"verify_signature": False}))
         jwt.decode(token, verify_chain(header.x5c, root, payload.signed_date), algorithms=["ES256"])
-    except (jwt.PyJWTError, VerificationError, x509.ExtensionNotFound, ValueError, OverflowError) as error:
+    except INVALID_TOKEN_ERRORS as error:
         raise InvalidReceiptError(f"JWS verification failed: {error}") from error
     return payload
 

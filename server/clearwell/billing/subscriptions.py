@@ -4,8 +4,6 @@ import logging
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
-
 from clearwell.api.errors import ApiError
 from clearwell.auth.models import User
 from clearwell.billing.entitlements import refresh_entitlement
@@ -13,7 +11,7 @@ from clearwell.billing.models import Subscription
 from clearwell.billing.play_store import PlayStore
 from clearwell.billing.purchases import Purchase, Renewal, StoreUnavailableError
 from clearwell.context import get_current_time
-from clearwell.database import db
+from clearwell.database import acquire_advisory_lock, db
 
 logger = logging.getLogger(__name__)
 
@@ -46,13 +44,16 @@ def record_play_purchase(play_store: PlayStore, token: str, claimant: User | Non
     now = get_current_time()
     purchase = play_store.fetch_purchase(token, now)
     subscription = record_purchase(purchase, claimant)
-    subscription.next_check_at = calculate_next_check(subscription, now)
     if purchase.needs_acknowledgement:
+        subscription.next_check_at = now + MIN_CHECK_INTERVAL
+        # Releases the locks of the user's properties, so that no push waits for Google.
+        db.session.commit()
         try:
             play_store.acknowledge_purchase(purchase)
         except StoreUnavailableError as error:
             logger.warning("Acknowledgement is left to the worker: %s", error)
-            subscription.next_check_at = now + MIN_CHECK_INTERVAL
+            return
+    subscription.next_check_at = calculate_next_check(subscription, now)
 
 
 def calculate_next_check(subscription: Subscription, now: datetime) -> datetime:
@@ -61,8 +62,7 @@ def calculate_next_check(subscription: Subscription, now: datetime) -> datetime:
 
 
 def _lock_subscription(purchase: Purchase) -> Subscription | None:
-    """The lock is advisory, so that it also serializes the first reports, which find no row."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(purchase.store_key, 0))))
+    acquire_advisory_lock(purchase.store_key)
     return db.session.get(Subscription, (purchase.store, purchase.store_key), populate_existing=True)
 
 

@@ -3,7 +3,8 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy import ColumnElement, Uuid, any_, exists, func, literal, or_, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
 from clearwell.context import get_current_time
@@ -28,27 +29,27 @@ EVENT_TIME_COLUMNS: dict[type[PoolChildRow], InstrumentedAttribute[datetime]] = 
 RowT = TypeVar("RowT", bound=PoolChildRow)
 
 
-def count_readings(property_id: UUID, month: date) -> int:
-    pool_ids = select(Pool.id).filter_by(property_id=property_id, deleted_at=None)
-    query = select(func.count()).where(
-        Reading.pool_id.in_(pool_ids), Reading.deleted_at.is_(None), _is_in_month(Reading, month)
-    )
-    return db.session.execute(query).scalar_one()
-
-
-def load_pool_records(property_id: UUID, month: date) -> list[PoolRecords]:
-    """Returns the records of each pool of the property, in the order in which the app lists pools."""
+def list_pools(property_id: UUID) -> Sequence[Pool]:
+    """Returns the pools in the order in which the app lists them."""
     query = (
         select(Pool).filter_by(property_id=property_id, deleted_at=None).order_by(Pool.created_at, Pool.id)
     )
-    return [_load_records(pool, month) for pool in db.session.scalars(query).all()]
+    return db.session.scalars(query).all()
 
 
-def _load_records(pool: Pool, month: date) -> PoolRecords:
-    reaches_month = _is_before(Closure, get_next_month(month)) & or_(
-        Closure.reopened_at.is_(None), Closure.reopened_at >= _get_midnight(month) - OFFSET_MARGIN
-    )
+def count_records(pools: Sequence[Pool], month: date) -> int:
+    """Counts the readings, additions, closures and incidents that `load_pool_records` would load."""
+    pool_ids = literal([pool.id for pool in pools], ARRAY(Uuid))
+    queries = [
+        select(func.count()).where(
+            model.pool_id == any_(pool_ids), model.deleted_at.is_(None), _is_in_month(model, month)
+        )
+        for model in EVENT_TIME_COLUMNS
+    ]
+    return sum(db.session.scalars(union_all(*queries)))
 
+
+def load_pool_records(pool: Pool, month: date) -> PoolRecords:
     def load_month(model: type[RowT]) -> Sequence[RowT]:
         return _load_rows(model, pool, _is_in_month(model, month))
 
@@ -58,7 +59,7 @@ def _load_records(pool: Pool, month: date) -> PoolRecords:
         readings=[schemas.Reading.model_validate(row) for row in load_month(Reading)],
         additions=[schemas.Addition.model_validate(row) for row in load_month(Addition)],
         incidents=[schemas.Incident.model_validate(row) for row in load_month(Incident)],
-        closures=[schemas.Closure.model_validate(row) for row in _load_rows(Closure, pool, reaches_month)],
+        closures=[schemas.Closure.model_validate(row) for row in load_month(Closure)],
         today=_get_pool_today(pool),
         has_earlier_records=_has_records_before(pool, month),
     )
@@ -104,9 +105,14 @@ def _is_live_in(model: type[PoolChildRow], pool: Pool) -> ColumnElement[bool]:
 
 
 def _is_in_month(model: type[PoolChildRow], month: date) -> ColumnElement[bool]:
+    """A closure also belongs to each later month that it reaches into."""
     start = _get_midnight(month)
-    has_begun = (EVENT_TIME_COLUMNS[model] >= start - OFFSET_MARGIN) & (_shift_to_local(model) >= start)
-    return has_begun & _is_before(model, get_next_month(month))
+    reaches_start = (
+        or_(Closure.reopened_at.is_(None), Closure.reopened_at >= start - OFFSET_MARGIN)
+        if model is Closure
+        else (EVENT_TIME_COLUMNS[model] >= start - OFFSET_MARGIN) & (_shift_to_local(model) >= start)
+    )
+    return reaches_start & _is_before(model, get_next_month(month))
 
 
 def _is_before(model: type[PoolChildRow], day: date) -> ColumnElement[bool]:

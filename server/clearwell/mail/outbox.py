@@ -2,6 +2,7 @@
 
 import base64
 import logging
+import re
 from datetime import timedelta
 
 from cryptography.fernet import Fernet
@@ -18,6 +19,8 @@ logger = logging.getLogger(__name__)
 DEFAULT_LIFETIME = timedelta(days=3)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=30)
+# An SMTP refusal quotes the recipient, who must stay out of the log.
+ADDRESS_PATTERN = re.compile(r"[^\s<({]+@[^\s>:]+")
 
 
 def queue_mail(mail: Mail, lifetime: timedelta = DEFAULT_LIFETIME) -> None:
@@ -57,7 +60,8 @@ def _attempt_delivery(queued_mail: QueuedMail) -> None:
         get_services().mailer.send_message(build_mime_message(mail))
     # Any error that escaped would leave this message first in the queue, and block the others.
     except Exception as error:
-        logger.warning("Mail %d was not delivered: %r", queued_mail.id, error)
+        reason = ADDRESS_PATTERN.sub("(address)", repr(error))
+        logger.warning("Mail %d was not delivered: %s", queued_mail.id, reason)
         delay = min(FIRST_RETRY_DELAY * 2 ** min(queued_mail.attempt_count, 10), MAX_RETRY_DELAY)
         queued_mail.next_attempt_at = get_current_time() + delay
         queued_mail.attempt_count += 1

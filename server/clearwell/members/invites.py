@@ -3,6 +3,7 @@ from uuid import UUID
 
 from clearwell.api.errors import ApiError
 from clearwell.auth.models import User
+from clearwell.auth.users import block_user_deletion
 from clearwell.context import get_current_time
 from clearwell.database import db
 from clearwell.mail.message import Mail
@@ -60,6 +61,7 @@ def resend_invite_mail(owner: User, membership_id: UUID) -> None:
 
 def activate_invite(invitee: User, membership_id: UUID) -> None:
     """Repeating it has no effect, so a device can retry after a lost response."""
+    block_user_deletion(invitee)
     membership = _lock_own_invite(invitee, membership_id)
     membership.user_id = invitee.id
     membership.status = "active"

@@ -3,15 +3,23 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from clearwell.database import db
 from clearwell.notifications import notify_property_changed
 from clearwell.properties.models import Property
 from clearwell.records.columns import SyncedRow
 
+# A host that freezes or vanishes leaves its connections open. Its locks would block every later push.
+IDLE_LOCK_TIMEOUT_MS = 30_000
+
 
 def lock_property(property_id: UUID) -> Property | None:
     """Locks the row until the transaction ends, so that writers commit in sequence order."""
     db.session.flush()
+    db.session.execute(
+        select(func.set_config("idle_in_transaction_session_timeout", str(IDLE_LOCK_TIMEOUT_MS), True))
+    )
     return db.session.get(Property, property_id, with_for_update=True, populate_existing=True)
 
 

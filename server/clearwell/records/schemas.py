@@ -164,7 +164,7 @@ class ReadingVersion(ReadingContent):
 
 class ReadingInput(ReadingContent, SyncedRecord):
     pool_id: UUID
-    lsi: StrictFloat | None
+    lsi: Annotated[StrictFloat, Field(ge=-1000, le=1000)] | None
     source: ReadingSource
     editor_initials: Initials | None
     """Initials of the user who made this version. Null for the original entry."""

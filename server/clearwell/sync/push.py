@@ -8,8 +8,9 @@ from sqlalchemy import ColumnElement, DateTime, Text, Uuid, any_, func, insert, 
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from clearwell.auth.models import User
+from clearwell.auth.users import block_user_deletion
 from clearwell.context import get_current_time
-from clearwell.database import db
+from clearwell.database import acquire_advisory_lock, db
 from clearwell.notifications import notify_account_changed
 from clearwell.properties.access import require_role
 from clearwell.properties.changes import allocate_sequences, lock_property
@@ -31,7 +32,7 @@ INVALID_OUTCOME = Outcome("rejected", "invalid_record")
 
 def apply_push(user: User, push: PushRequest) -> PushResponse:
     property_key = RecordKey("property", push.property_id)
-    property_row = lock_property(push.property_id) or _lock_unused_id(push.property_id)
+    property_row = lock_property(push.property_id) or _lock_unused_id(push.property_id, user)
     is_creation = property_row is None and property_key in map(_get_record_key, push.changes)
     role = "owner" if is_creation else require_role(push.property_id, user, ("owner", "editor"))
 
@@ -59,9 +60,10 @@ def apply_push(user: User, push: PushRequest) -> PushResponse:
     return PushResponse(results=results, server_time=batch.now)
 
 
-def _lock_unused_id(property_id: UUID) -> Property | None:
+def _lock_unused_id(property_id: UUID, user: User) -> Property | None:
     """Serializes pushes that create the same property. Returns the row if an earlier one created it."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(property_id), 0))))
+    block_user_deletion(user)
+    acquire_advisory_lock(str(property_id))
     return lock_property(property_id)
 
 

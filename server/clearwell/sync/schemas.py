@@ -52,6 +52,8 @@ class SyncStatus(Schema):
     entitlement: Entitlement
     invites: list[PendingInvite]
     revoked_property_ids: list[UUID]
+    revoked_membership_ids: list[UUID]
+    """A restored backup can report a revocation that is older than the membership that a device knows."""
     properties: list[PropertyStatus]
 
 

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy import select
 
 from clearwell.auth.models import User
@@ -13,8 +11,11 @@ from clearwell.sync.schemas import PendingInvite, PropertyStatus, SyncStatus
 
 def build_sync_status(user: User) -> SyncStatus:
     properties = _list_properties(user)
+    revoked_memberships = db.session.execute(
+        select(Membership.id, Membership.property_id).filter_by(user_id=user.id, status="revoked")
+    ).all()
     # A user who was removed and invited again has both a revoked and an active membership.
-    revoked_property_ids = _list_revoked_property_ids(user) - {status.id for status in properties}
+    revoked_property_ids = {row.property_id for row in revoked_memberships} - {row.id for row in properties}
     return SyncStatus(
         server_time=get_current_time(),
         database_epoch=db.session.scalars(select(DatabaseEpoch.epoch)).one(),
@@ -22,6 +23,7 @@ def build_sync_status(user: User) -> SyncStatus:
         entitlement=Entitlement.model_validate(user),
         invites=_list_invites(user),
         revoked_property_ids=sorted(revoked_property_ids),
+        revoked_membership_ids=sorted(row.id for row in revoked_memberships),
         properties=properties,
     )
 
@@ -41,12 +43,6 @@ def _list_properties(user: User) -> list[PropertyStatus]:
         .order_by(Property.created_at, Property.id)
     )
     return [PropertyStatus.model_validate(row) for row in rows.mappings()]
-
-
-def _list_revoked_property_ids(user: User) -> set[UUID]:
-    return set(
-        db.session.scalars(select(Membership.property_id).filter_by(user_id=user.id, status="revoked"))
-    )
 
 
 def _list_invites(user: User) -> list[PendingInvite]:

@@ -1,12 +1,25 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import text
 
+from clearwell.account.deletion import delete_account
+from clearwell.auth.models import User
 from clearwell.database import Base, db
+from clearwell.members.invites import activate_invite
 from dev.server.entitlements import grant_product
 from tests.support.accounts import add_member, create_client, create_user
 from tests.support.billing import PRO
+from tests.support.concurrency import count_blocked_connections, wait_until
 from tests.support.errors import get_error
-from tests.support.records import build_change, build_deletion, build_edit, build_pool, build_reading
+from tests.support.records import (
+    build_change,
+    build_deletion,
+    build_edit,
+    build_pool,
+    build_property,
+    build_reading,
+)
 
 
 @pytest.fixture
@@ -102,6 +115,49 @@ def test_deletion_removes_pending_invites(delete_own_account, property_id):
     delete_own_account(create_client(user))
 
     assert list_tables_containing("staff@example.com") == []
+
+
+def test_new_account_with_the_same_address_has_another_id(app, delete_own_account, clock):
+    user_ids = set()
+    for _ in range(3):
+        user = create_user("staff@example.com")
+        user_ids.add(user.id)
+        delete_own_account(create_client(user))
+        clock.advance(minutes=1)
+
+    assert len(user_ids) == 3
+
+
+def test_deletion_does_not_deadlock_with_an_accepted_invite(property_id, app):
+    user = create_user("staff@example.com")
+    user_id, membership_id = user.id, add_member(property_id, user, "editor", status="pending").id
+
+    def delete_user():
+        with app.app_context():
+            delete_account(db.session.get(User, user_id))
+            db.session.commit()
+
+    with ThreadPoolExecutor() as executor:
+        activate_invite(user, membership_id)
+        deletion = executor.submit(delete_user)
+        wait_until(count_blocked_connections)
+        db.session.commit()
+        deletion.result()
+
+    assert list_tables_containing("staff@example.com") == []
+
+
+def test_property_created_during_the_deletion_gives_401(owner, owner_client):
+    record = build_property()
+    body = {"propertyId": record["id"], "changes": [build_change("property", record)]}
+    delete_account(owner)
+
+    with ThreadPoolExecutor() as executor:
+        push = executor.submit(owner_client.post, "/sync/push", json=body)
+        wait_until(count_blocked_connections)
+        db.session.commit()
+
+    assert get_error(push.result()) == (401, "unauthorized")
 
 
 def test_wrong_code_deletes_nothing(owner_client, mailer):

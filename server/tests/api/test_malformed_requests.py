@@ -3,27 +3,32 @@
 import json
 import math
 from dataclasses import replace
+from datetime import timedelta
 from urllib.parse import quote
 
 import pytest
+import responses
 from hypothesis import HealthCheck, given, strategies
 from hypothesis import settings as hypothesis_settings
 
-from clearwell.openapi import build_openapi_document
+from clearwell.api.route import Operation
+from clearwell.settings import Settings
 from clearwell.sync.routes import MAX_PUSH_BYTES
 from clearwell.sync.schemas import MAX_CHANGES_PER_PUSH
 from dev.server.app import UnlimitedRateLimiter
+from dev.server.app_store_signer import AppStoreSigner
+from tests.fakes.google_play import FakeGooglePlay
 from tests.support.accounts import add_member, create_user
+from tests.support.operations import (
+    BODY_OPERATION_IDS,
+    DOCUMENT,
+    OPERATIONS,
+    PAGE_PATHS,
+    PARAMETER_OPERATION_IDS,
+)
 from tests.support.records import build_change, build_record_of_each_type
 
-DOCUMENT = build_openapi_document()
-OPERATIONS = {
-    operation["operationId"]: {"method": method, "path": path, **operation}
-    for path, methods in DOCUMENT["paths"].items()
-    for method, operation in methods.items()
-}
-BODY_OPERATION_IDS = [key for key, operation in OPERATIONS.items() if "requestBody" in operation]
-PARAMETER_OPERATION_IDS = [key for key, operation in OPERATIONS.items() if operation["parameters"]]
+FORM_MEDIA_TYPES = ["application/x-www-form-urlencoded", "multipart/form-data; boundary=a"]
 
 BAD_TEXTS = [
     "",
@@ -58,15 +63,31 @@ JSON_VALUES = strategies.recursive(
 
 
 @pytest.fixture
-def services(services):
-    """A 429 would keep the input from reaching the code under test."""
-    return replace(services, rate_limiter=UnlimitedRateLimiter())
+def settings(settings):
+    sso_settings = {
+        "sso_issuer_url": "https://sso.example.com",
+        "sso_client_id": "clearwell",
+        "sso_client_secret": "secret",
+    }
+    return Settings(**settings.model_dump() | sso_settings)
 
 
 @pytest.fixture
-def valid_values(owner, property_id):
+def services(services):
+    """A 429, or a feature that is not configured, would keep the input from the code under test."""
+    with responses.RequestsMock(assert_all_requests_are_fired=False) as http_mock:
+        yield replace(
+            services,
+            rate_limiter=UnlimitedRateLimiter(),
+            app_store=AppStoreSigner().create_app_store(),
+            play_store=FakeGooglePlay(http_mock).store,
+        )
+
+
+@pytest.fixture
+def valid_values(owner, property_id, clock):
     """Plausible values by field name, so that a request with one bad field passes the other checks."""
-    owner.seat_limit = 25
+    owner.seat_limit, owner.pro_until = 25, clock.now + timedelta(days=1)
     membership = add_member(property_id, create_user("member@example.com"), "viewer")
     return {
         "propertyId": property_id,
@@ -78,6 +99,7 @@ def valid_values(owner, property_id):
         "since": "0",
         "isFullPull": "false",
         "changes": [],
+        "redirect_uri": "app.clearwell://sso",
     }
 
 
@@ -142,6 +164,34 @@ def test_unreadable_body_gives_400(send_request, operation_id):
 @pytest.mark.parametrize("operation_id", BODY_OPERATION_IDS)
 def test_oversized_body_gives_413(send_request, operation_id):
     assert send_request(operation_id, body=b" " * (MAX_PUSH_BYTES + 1)).status_code == 413
+
+
+@pytest.mark.parametrize("operation_id", [key for key in OPERATIONS if key not in BODY_OPERATION_IDS])
+def test_unexpected_body_never_gives_500(send_request, operation_id):
+    for body in [*BAD_BODIES, b" " * (MAX_PUSH_BYTES + 1)]:
+        assert send_request(operation_id, body=body).status_code != 500, body[:20]
+
+
+def test_every_route_is_an_operation_or_a_deletion_page(app):
+    endpoints = [name for name, view in app.view_functions.items() if not isinstance(view, Operation)]
+
+    assert {endpoint.partition(".")[0] for endpoint in endpoints} == {"account_pages"}
+
+
+@pytest.mark.parametrize("path", PAGE_PATHS)
+def test_bad_form_field_never_gives_500(client, valid_values, path):
+    form = {name: valid_values.get(name, "a.b") for name in ("email", "code", "requestId", "token")}
+
+    for name in form:
+        for text in BAD_TEXTS:
+            assert client.post(path, data={**form, name: text}).status_code != 500, (name, text)
+
+
+@pytest.mark.parametrize("path", PAGE_PATHS)
+@pytest.mark.parametrize("media_type", FORM_MEDIA_TYPES)
+def test_unreadable_or_oversized_form_is_refused(client, path, media_type):
+    for body in [*BAD_BODIES, b"email=%ff%ed%a0%80&token=%ff", b"a&" * MAX_PUSH_BYTES]:
+        assert client.post(path, data=body, content_type=media_type).status_code in (400, 413), body[:20]
 
 
 @pytest.mark.parametrize("record_type", build_record_of_each_type())

@@ -1,5 +1,5 @@
 import json
-from base64 import b64decode
+from base64 import b64decode, b64encode, urlsafe_b64encode
 from datetime import UTC, datetime
 from pathlib import Path
 from uuid import uuid4
@@ -19,19 +19,30 @@ SIGNER = AppStoreSigner()
 FORGER = AppStoreSigner("Forger")
 
 
-def replace_payload(token, payload):
-    header, _, signature = token.split(".")
-    return f"{header}.{SIGNER.sign_payload(payload).split('.')[1]}.{signature}"
+def replace_segment(token, index, content):
+    segments = token.split(".")
+    segments[index] = urlsafe_b64encode(content).decode().rstrip("=")
+    return ".".join(segments)
+
+
+def replace_version(certificate):
+    version_3, version_10 = b"\xa0\x03\x02\x01\x02", b"\xa0\x03\x02\x01\x09"
+    return b64encode(b64decode(certificate).replace(version_3, version_10)).decode()
 
 
 INVALID_TOKENS = {
+    "deeply nested header": replace_segment(SIGNER.sign_payload(TRANSACTION), 0, b"[" * 40_000),
+    "deeply nested payload": replace_segment(SIGNER.sign_payload(TRANSACTION), 1, b"[" * 40_000),
+    "unknown X.509 version": SIGNER.sign_payload(TRANSACTION, [replace_version(item) for item in SIGNER.x5c]),
     "not a JWS": "receipt",
     "other root": FORGER.sign_payload(TRANSACTION),
     "other chain with our root appended": FORGER.sign_payload(TRANSACTION, [*FORGER.x5c[:2], SIGNER.x5c[2]]),
     "other leaf under our intermediate": FORGER.sign_payload(TRANSACTION, [FORGER.x5c[0], *SIGNER.x5c[1:]]),
     "our chain with another key": FORGER.sign_payload(TRANSACTION, SIGNER.x5c),
-    "altered payload": replace_payload(
-        SIGNER.sign_payload(TRANSACTION), TRANSACTION | {"productId": "app.clearwell.pro.seats25"}
+    "altered payload": replace_segment(
+        SIGNER.sign_payload(TRANSACTION),
+        1,
+        json.dumps(TRANSACTION | {"productId": "app.clearwell.pro.seats25"}).encode(),
     ),
     "unsigned": jwt.encode(TRANSACTION, None, algorithm="none", headers={"x5c": SIGNER.x5c}),
     "HS256": jwt.encode(TRANSACTION, SIGNER.x5c[0], algorithm="HS256", headers={"x5c": SIGNER.x5c}),

@@ -1,8 +1,11 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from clearwell.billing.recheck import recheck_play_subscriptions
+from clearwell.database import db
+from clearwell.properties.models import Property
 from tests.fakes.google_play import build_subscription
 from tests.support.billing import NO_ENTITLEMENT, PRO, SEATS_5, get_entitlement, post_receipt
 from tests.support.errors import get_error
@@ -36,6 +39,24 @@ def test_purchase_is_granted_and_acknowledged(publish_subscription, google_play,
 
     assert (entitlement["seatLimit"], entitlement["proUntil"]) == (5, format_time(days=30))
     assert acknowledgement.call_count == 1
+
+
+def test_no_property_is_locked_while_google_acknowledges(
+    publish_subscription, google_play, owner_client, property_id, monkeypatch
+):
+    publish_subscription(**UNACKNOWLEDGED)
+    unlocked_seat_limits = []
+
+    def read_unlocked_properties(_purchase):
+        with db.engine.begin() as connection:
+            statement = select(Property.seat_limit).with_for_update(skip_locked=True)
+            unlocked_seat_limits.extend(connection.scalars(statement))
+
+    monkeypatch.setattr(google_play.store, "acknowledge_purchase", read_unlocked_properties)
+
+    post_receipt(owner_client, "google", "token")
+
+    assert unlocked_seat_limits == [5]
 
 
 def test_pending_purchase_is_neither_granted_nor_acknowledged(

@@ -92,7 +92,7 @@ def test_skips_an_owner_whose_pro_has_expired(owner, reading, run_archive_job):
 
 
 def test_mails_a_notice_for_a_month_above_the_reading_limit(reading, run_archive_job, monkeypatch):
-    monkeypatch.setattr(service, "MAX_READING_COUNT", 0)
+    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 0)
 
     (message,) = run_archive_job()
 

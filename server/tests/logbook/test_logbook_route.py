@@ -1,12 +1,23 @@
 from datetime import timedelta
 from io import BytesIO
+from uuid import uuid4
 
 import pytest
 from pypdf import PdfReader
 
 from clearwell.logbook import service
 from tests.support.logbooks import format_february_time, read_pdf_pages
-from tests.support.records import build_change, build_deletion, build_edit, build_reading, format_time
+from tests.support.records import (
+    build_addition,
+    build_change,
+    build_closure,
+    build_deletion,
+    build_edit,
+    build_incident,
+    build_pool,
+    build_reading,
+    format_time,
+)
 
 
 def request_logbook(client, property_id, month="2027-03"):
@@ -57,10 +68,47 @@ def test_returns_400_for_an_invalid_month(owner_client, property_id, month):
 
 
 def test_returns_422_above_the_reading_limit(owner_client, pool, property_id, monkeypatch):
-    monkeypatch.setattr(service, "MAX_READING_COUNT", 1)
+    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 1)
     save_readings(owner_client, pool, {}, {})
 
     assert request_logbook(owner_client, property_id).json["code"] == "logbook_too_large"
+
+
+@pytest.mark.parametrize("record_type", ["addition", "closure", "incident"])
+def test_other_records_count_toward_the_limit(owner_client, pool, reading, monkeypatch, record_type):
+    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 1)
+    records = {
+        "addition": build_addition(reading),
+        "closure": build_closure(pool, closedAt=format_time(days=-60)),
+        "incident": build_incident(pool),
+    }
+    owner_client.save(pool["propertyId"], build_change(record_type, records[record_type]))
+
+    assert request_logbook(owner_client, pool["propertyId"]).json["code"] == "logbook_too_large"
+
+
+def test_returns_422_above_the_pool_limit(owner_client, property_id):
+    owner_client.save(property_id, *[build_change("pool", build_pool(property_id)) for _ in range(201)])
+
+    assert request_logbook(owner_client, property_id).json["code"] == "logbook_too_large"
+
+
+@pytest.mark.parametrize("value", [-1e308, 5e-324, 1e308])
+@pytest.mark.parametrize("units", ["us", "metric"])
+def test_prints_any_number_that_a_push_accepts(owner_client, property_record, pool, reading, value, units):
+    records = {
+        "reading": build_reading(pool),
+        "addition": build_addition(reading),
+        "incident": build_incident(pool),
+    }
+    changes = [
+        build_change(record_type, {**record, name: value, "id": str(uuid4())})
+        for record_type, record in records.items()
+        for name in record
+    ]
+    owner_client.push(pool["propertyId"], build_edit("property", property_record, units=units), *changes)
+
+    assert request_logbook(owner_client, pool["propertyId"]).status_code == 200
 
 
 def test_says_that_a_month_is_empty(owner_client, property_id, pool):

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from smtplib import SMTPRecipientsRefused
 
 from sqlalchemy import select
 
@@ -73,3 +74,16 @@ def test_short_lived_message_is_sent_first(app, mailer):
     queue_mail(build_mail("Code"), timedelta(minutes=10))
 
     assert list_subjects(mailer) == ["Code", "Archive"]
+
+
+def test_refusal_is_logged_without_the_address(app, mailer, monkeypatch, caplog):
+    def refuse_message(_message):
+        raise SMTPRecipientsRefused({RECIPIENT: (550, f"<{RECIPIENT}> is unknown".encode())})
+
+    monkeypatch.setattr(mailer, "send_message", refuse_message)
+    queue_mail(build_mail())
+
+    deliver_queued_mail()
+
+    assert "SMTPRecipientsRefused" in caplog.text
+    assert RECIPIENT not in caplog.text

@@ -35,10 +35,12 @@ def wait_for_health(base_url):
 
 
 @contextmanager
-def run_api(environment):
+def run_api(environment, memory_cap_bytes=None):
     """Runs the production entry point under gunicorn. Yields its base URL and its process group id."""
     address = f"127.0.0.1:{find_free_port()}"
     command = [sys.executable, "-m", "gunicorn", "--bind", address]
+    if memory_cap_bytes:
+        command = ["sh", "-c", f'ulimit -d {memory_cap_bytes // 1024} && exec "$@"', "sh", *command]
     with run_process(*command, env=environment, stderr=subprocess.DEVNULL, start_new_session=True) as process:
         wait_for_health(f"http://{address}")
         yield f"http://{address}", process.pid

@@ -94,3 +94,19 @@ def test_push_notifies_listeners(database_url, owner_client, property_id, pool):
 
         (notification,) = connection.notifies(timeout=WAIT_TIMEOUT_SECONDS, stop_after=1)
     assert json.loads(notification.payload) == {"type": "propertyChanged", "propertyId": property_id}
+
+
+def test_push_proceeds_after_a_frozen_process_times_out(owner, owner_client, property_id, pool, monkeypatch):
+    monkeypatch.setattr("clearwell.properties.changes.IDLE_LOCK_TIMEOUT_MS", 1000)
+    begin_push(owner, property_id, build_change("reading", build_reading(pool)))
+    monkeypatch.undo()
+    reading = build_reading(pool)
+
+    with ThreadPoolExecutor() as executor:
+        push = executor.submit(owner_client.save, property_id, build_change("reading", reading))
+        try:
+            push.result(WAIT_TIMEOUT_SECONDS)
+        finally:
+            db.session().invalidate()
+
+    assert list_reading_ids(owner_client.pull(property_id)) == {reading["id"]}

@@ -55,6 +55,14 @@ def test_revoked_property_is_listed_until_the_user_joins_again(property_id):
     assert member_client.get_status()["revokedPropertyIds"] == []
 
 
+def test_revoked_membership_stays_listed_after_the_user_joins_again(property_id):
+    member = create_user("member@example.com")
+    revoked_membership = add_member(property_id, member, "editor", "revoked")
+    add_member(property_id, member, "viewer")
+
+    assert create_client(member).get_status()["revokedMembershipIds"] == [str(revoked_membership.id)]
+
+
 def test_deleted_property_stays_listed(owner_client, property_id, property_record):
     owner_client.save(property_id, build_deletion("property", property_record))
 

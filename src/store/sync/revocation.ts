@@ -42,7 +42,14 @@ export async function dropProperty(context: PropertyContext): Promise<void> {
 export async function removeRevokedProperties(context: SyncContext): Promise<void> {
   const { database, status } = context;
   const { accessByPropertyId } = await database.transact(readAccountState);
-  for (const propertyId of status.revokedPropertyIds.filter((id) => accessByPropertyId[id])) {
+  // A restored backup can predate the user's current membership, and list only the removal before it.
+  const isRevoked = (propertyId: string): boolean => {
+    const access = accessByPropertyId[propertyId];
+    return (
+      !!access && (access.membershipId === null || status.revokedMembershipIds.includes(access.membershipId))
+    );
+  };
+  for (const propertyId of status.revokedPropertyIds.filter(isRevoked)) {
     await dropProperty({ ...context, propertyId });
   }
   for (const propertyId of (await database.transact(readAccountState)).erasablePropertyIds) {

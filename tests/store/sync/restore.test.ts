@@ -128,3 +128,19 @@ describe('when the backup lacks a whole property', () => {
     expect(owner.server.listRecords('reading')).toHaveLength(2);
   });
 });
+
+it('keeps the reading of a member who joined again after the backup', async () => {
+  const owner = await createStoreWithPool();
+  const { server, property, pool } = owner;
+  await addMemberDevice(owner, 'editor');
+  server.revokeMembership({ propertyId: property.id, email: 'editor@example.com' });
+  const backup = server.createBackup();
+  const editor = await addMemberDevice(owner, 'editor');
+  await logReading(editor, pool.id);
+  await syncDevices(editor);
+  server.restoreBackup(backup);
+
+  await syncDevices(editor);
+
+  expect(await readAllReadings(editor, pool.id)).toHaveLength(1);
+});
