@@ -61,7 +61,7 @@ export function NumberTile(props: NumberTileProps): ReactElement {
       </Row>
       <Row gap="none">
         {prefix !== undefined && <Text variant="fieldValue">{prefix}</Text>}
-        <View style={styles.inputArea}>
+        <View style={[styles.inputArea, !value && !placeholder && !isFocused && styles.blankInputArea]}>
           {/* An invisible copy of the value positions the unit, because an input cannot size itself to its text. */}
           <Text aria-hidden variant="fieldValue" color="transparent" numberOfLines={1}>
             {value || placeholder || ZERO_WIDTH_SPACE}
@@ -119,6 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
   invalid: { paddingHorizontal: 12, paddingVertical: 8, borderWidth: 2, borderColor: colors.danger },
   label: { flexShrink: 1 },
   error: { paddingHorizontal: 0 },
+  blankInputArea: { gap: 0 },
   inputArea: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs, overflow: 'hidden' },
   input: { ...TEXT_STYLES.fieldValue, lineHeight: undefined, width: '100%', padding: 0, color: colors.text },
 }));

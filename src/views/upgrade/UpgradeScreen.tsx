@@ -11,7 +11,7 @@ import { OfflineNotice } from '../../components/team/OfflineNotice';
 import { ProBenefits } from '../../components/team/ProBenefits';
 import { RequestErrorNotice } from '../../components/team/RequestErrorNotice';
 import { Text } from '../../components/Text';
-import { SPACING } from '../../components/theme/tokens';
+import { SIZES, SPACING } from '../../components/theme/tokens';
 import { createThemedStyles } from '../../components/theme/useTheme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -98,7 +98,13 @@ export function UpgradeScreen({ route }: RootScreenProps<'Upgrade'>): ReactEleme
           onPress={() => selectedOffer && purchase.run(selectedOffer.productId)}
         />
         {selectedOffer && (
-          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.renewalTerms}
+          >
             Renews at {selectedOffer.price} every {formatPeriod(selectedOffer.period)} until you cancel in{' '}
             {STORE_NAMES[billing.store]}, at least a day before it renews.
           </Text>
@@ -115,5 +121,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { padding: SPACING.lg },
   statusBarBackdrop: { position: 'absolute', width: '100%', backgroundColor: colors.heroStart },
   // The links keep their touch targets, which overlap the space around them.
-  legalLinks: { marginTop: -SPACING.lg, marginBottom: -SPACING.md },
+  renewalTerms: { marginBottom: -SPACING.lg },
+  legalLinks: { minHeight: SIZES.touchTarget, marginBottom: -SPACING.md },
 }));
