@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { usePoolContext } from '../../hooks/usePoolContext';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { type ClosureCause, getClosureWarnings } from '../../utils/compliance/closureWarnings';
-import { getReadingLocator } from '../../utils/readings/readingLocator';
-import type { Closure, Reading } from '../../utils/records/types';
+import type { Closure } from '../../utils/records/types';
 import { formatInlineDateTime } from '../../utils/time/formatTime';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ClosureWarningNotice } from './ClosureWarningNotice';
+import { CorrectionsButton } from './CorrectionsButton';
 import { IncidentNotice } from './IncidentNotice';
 
 interface PoolStatusNoticeProps {
@@ -34,7 +34,7 @@ export function PoolStatusNotice({
     return null;
   }
   const { pool, summary, units, role } = context;
-  const { activeClosure, activeIncident, latestReading } = summary;
+  const { activeClosure, activeIncident } = summary;
   const warnings = getClosureWarnings(pool, summary, units).filter(
     ({ cause }) => !activeIncident || !CAUSES_EXPECTED_IN_INCIDENT.includes(cause),
   );
@@ -43,8 +43,8 @@ export function PoolStatusNotice({
       {activeIncident && <IncidentNotice incident={activeIncident} poolName={poolName} />}
       {warnings.length > 0 && (
         <ClosureWarningNotice warnings={warnings} poolName={poolName}>
-          {hasCorrectionsLink && latestReading && !activeIncident && (
-            <CorrectionsButton reading={latestReading} />
+          {hasCorrectionsLink && !activeIncident && (
+            <CorrectionsButton context={context} warnings={warnings} />
           )}
           {role !== 'viewer' && !activeClosure && <ClosePoolButton poolId={poolId} />}
         </ClosureWarningNotice>
@@ -69,18 +69,6 @@ export function ClosePoolButton({ poolId }: { poolId: string }): ReactElement {
       variant="dangerOutline"
       size="small"
       onPress={() => navigation.navigate('ClosePool', { poolId })}
-    />
-  );
-}
-
-export function CorrectionsButton({ reading }: { reading: Reading }): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <Button
-      label="See what to do"
-      variant="dangerOutline"
-      size="small"
-      onPress={() => navigation.navigate('Corrections', getReadingLocator(reading))}
     />
   );
 }

@@ -17,10 +17,11 @@ function describeDilution(cya: LatestValue | undefined): string {
     return testText;
   }
   const fraction = 1 - MAX_CYA_FOR_DIARRHEA / cya.value;
+  const cycleCount = countDrainCycles(fraction);
   const drainText =
-    countDrainCycles(fraction) === 1
+    cycleCount === 1
       ? `Replace ${Math.ceil(fraction * 100)}% of the water.`
-      : `Replace a third of the water, ${countDrainCycles(fraction)} times over. Draining more at once can lift a pool shell or liner.`;
+      : `Drain and refill a third of the water, in ${cycleCount} rounds. More at once can lift a pool shell or liner.`;
   return `${drainText} ${testText}`;
 }
 

@@ -90,7 +90,7 @@ describe('getHoldPreparation', () => {
     const preparation = getPreparationFor({ fc: 3, cya: 40 }, buildIncident(STABILIZED_DIARRHEA));
 
     expect(preparation.allowsChlorine).toBe(false);
-    expect(preparation.message).toContain('Replace a third of the water, 3 times over');
+    expect(preparation.message).toContain('a third of the water, in 3 rounds');
   });
 
   it('allows no chlorine below pH 6.5', () => {

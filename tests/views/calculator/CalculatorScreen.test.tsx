@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { unitSystemChanged } from '../../../src/store/preferences/slice';
+import { deleteAddition, saveAddition } from '../../../src/store/records/eventThunks';
+import { savePool } from '../../../src/store/records/poolThunks';
 import { MINUTE_MS } from '../../../src/utils/time/localTime';
 import { createSignedInStore, createStoreWithPool } from '../../support/createSignedInStore';
-import { BALANCED_WATER, formatMinutesFromNow } from '../../support/dosingBuilders';
+import { BALANCED_WATER, buildProductAddition, formatMinutesFromNow } from '../../support/dosingBuilders';
 import { fillInputs, pressControl } from '../../support/formActions';
 import { renderScreen } from '../../support/renderApp';
 import { selectOption } from '../../support/selectOption';
@@ -204,5 +206,47 @@ describe('with a saved pool', () => {
 
     expect(await screen.findByText('42.8 fl oz')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Log as added' })).toBeNull();
+  });
+});
+
+describe('with an addition in the month before', () => {
+  /** Calcium was 200, and 200 oz has raised it by 50 ppm in 20,000 gal. */
+  async function openAfterCalcium() {
+    const device = await openWithPool({ ch: 200, takenAt: '2027-02-27T09:00:00.000Z' });
+    const fields = buildProductAddition('calciumChloride77', 200, 0, {
+      id: undefined,
+      poolId: device.pool.id,
+      readingId: device.readings[0].id,
+      strengthPercent: null,
+      addedAt: '2027-02-28T23:50:00.000Z',
+    });
+    const addition = await act(() => device.store.dispatch(saveAddition(fields)));
+    await pressControl('Calcium', 'radio');
+    await screen.findByDisplayValue('250');
+    return { ...device, addition };
+  }
+
+  it('counts its edited amount', async () => {
+    const { store, addition } = await openAfterCalcium();
+
+    await act(() => store.dispatch(saveAddition({ ...addition, amountBase: 320 })));
+
+    expect(await screen.findByText('5 lb')).toBeVisible();
+  });
+
+  it('stops counting it once it is deleted', async () => {
+    const { store, addition } = await openAfterCalcium();
+
+    await act(() => store.dispatch(deleteAddition(addition)));
+
+    expect(await screen.findByDisplayValue('200')).toBeVisible();
+  });
+
+  it('counts it at the corrected volume', async () => {
+    const { store, pool } = await openAfterCalcium();
+
+    await act(() => store.dispatch(savePool({ ...pool, volumeGallons: 40_000 })));
+
+    expect(await screen.findByDisplayValue('225')).toBeVisible();
   });
 });

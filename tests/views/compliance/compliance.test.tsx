@@ -132,7 +132,7 @@ it('leads from a closure warning to the chlorine dose, also after a later readin
   ];
   await renderScreen(await createStoreWithPool({ readings }), 'Tabs', { screen: 'Properties' });
 
-  await pressButton('See what to do');
+  await pressButton('Correct the water');
 
   expect(await screen.findByText('Bring chlorine to 1.0 ppm')).toBeOnTheScreen();
 });
