@@ -25,8 +25,13 @@ def create_database(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
+    """Ends the role's own sessions first. `WITH (FORCE)` fails while autovacuum works on the database."""
     with _connect_to_cluster(database_url) as (connection, name):
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s AND usename = user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 def build_alembic_config(database_url: str) -> Config:
