@@ -56,7 +56,7 @@ def submit_email() -> ResponseReturnValue:
         email = CodeRequest.model_validate(request.form.to_dict()).email
         request_id = send_code(email, DELETE_ACCOUNT)
     except ValidationError:
-        return _render_email_form("Enter an email address, like name@example.com."), 400
+        return _render_email_form("Enter an email address, like name@company.com."), 400
     except ApiError as error:
         return _render_email_form(_describe_error(error)), error.status
     db.session.commit()

@@ -8,6 +8,7 @@ import { Footnote } from '../../components/Section';
 import { useSheetState } from '../../hooks/useSheetState';
 import { calculateChlorineToLevel } from '../../utils/dosing/chlorineToLevel';
 import { findMinimumChlorine } from '../../utils/dosing/minimumChlorine';
+import { describeSpaRefill } from '../../utils/dosing/spaRefill';
 import type { DosingContext } from '../../utils/dosing/types';
 import { isAddedAfter } from '../../utils/dosing/waterEstimate';
 import { AddStepButton } from './AddStepButton';
@@ -40,6 +41,7 @@ export function PlanView({
   const firstShownNumber = loggedAdditions.length - shownAdditions.length + 1;
   const minimum = findMinimumChlorine(poolContext);
   const minimumDose = minimum && calculateChlorineToLevel(context, minimum.levelPpm).dose;
+  const refillAdvice = describeSpaRefill(pool, reading.batherCount);
   return (
     <CorrectionsFrame
       poolContext={poolContext}
@@ -75,6 +77,7 @@ export function PlanView({
         />
       )}
       <AdviceList editablePlan={editablePlan} />
+      {refillAdvice !== null && <Notice message={refillAdvice} />}
       <AddStepButton editablePlan={editablePlan} />
       {isEdited && (
         <Button
