@@ -5,6 +5,7 @@ import { buildReminders } from '../utils/compliance/reminders';
 import type { ScheduledNotification } from '../utils/platform/ports';
 import { HOUR_MS } from '../utils/time/localTime';
 import { useAppSelector } from './useAppStore';
+import { useIsFirstSync } from './useIsFirstSync';
 import { usePlatform } from './usePlatform';
 import { usePoolStates } from './usePoolStates';
 import { useCorrectedClock, useTimeContext } from './useTimeContext';
@@ -15,6 +16,7 @@ export function useReminderScheduler(): void {
   const poolStates = usePoolStates();
   const areTestRemindersEnabled = useAppSelector(selectAreRemindersEnabled);
   const retestReminders = useAppSelector(selectRetestReminders);
+  const isFirstSync = useIsFirstSync();
   const getNow = useCorrectedClock();
   // Extends the scheduled window hourly, and on return to the foreground or from the permission prompt.
   const { now: refreshedAt } = useTimeContext(HOUR_MS);
@@ -31,13 +33,26 @@ export function useReminderScheduler(): void {
   );
 
   useEffect(() => {
+    // Every downloaded batch changes a pool's latest reading, and would reschedule every notification.
+    if (isFirstSync) {
+      return;
+    }
     const pools = poolStates
       .filter((state) => state.canLog)
       .map(({ pool, summary, property }) => ({ pool, summary, propertyName: property.name }));
     replaceScheduled(
       buildReminders({ pools, areTestRemindersEnabled, retestReminders, nowMs: getNow().at, zone: clock }),
     );
-  }, [replaceScheduled, clock, poolStates, areTestRemindersEnabled, retestReminders, getNow, refreshedAt]);
+  }, [
+    replaceScheduled,
+    clock,
+    isFirstSync,
+    poolStates,
+    areTestRemindersEnabled,
+    retestReminders,
+    getNow,
+    refreshedAt,
+  ]);
 }
 
 /** Cancels the reminders once the user has signed out. They stay when the session has only expired. */

@@ -59,3 +59,16 @@ test('an account is deleted with an emailed code', async ({ openDevice }) => {
   await expect(getButton(page, 'Email me a code')).toBeVisible();
   expect((await account.send('GET', '/sync/status')).status).toBe(401);
 });
+
+test('the deletion screen lists ten properties and counts the rest', async ({ openDevice }) => {
+  const account = await createAccount();
+  await Promise.all(Array.from({ length: 12 }, () => account.seedProperty()));
+  const { page } = await openDevice(account);
+  await openTab(page, 'Settings');
+  await getButton(page, /^Your account/).click();
+
+  await getButton(page, 'Delete account').click();
+
+  await expect(page.getByText('2 more properties')).toBeVisible();
+  await expect(page.getByText('0 pools and spas · 0 readings')).toHaveCount(10);
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PoolStatusNotice } from '../../components/compliance/PoolStatusNotice';
 import { Notice } from '../../components/Notice';
 import type { PropertyPoolState } from '../../hooks/usePoolStates';
@@ -8,7 +8,11 @@ import { formatCount } from '../../utils/text';
 /** More notices would push "Test next" off the screen. */
 const MAX_NOTICE_COUNT = 2;
 
-export function UnsafePoolNotices({ poolStates }: { poolStates: PropertyPoolState[] }): ReactElement {
+export const UnsafePoolNotices = memo(function UnsafePoolNotices({
+  poolStates,
+}: {
+  poolStates: PropertyPoolState[];
+}): ReactElement {
   const unsafeStates = poolStates.filter(
     (state) => state.summary.activeIncident || getPoolCondition(state) === 'unsafe',
   );
@@ -27,4 +31,4 @@ export function UnsafePoolNotices({ poolStates }: { poolStates: PropertyPoolStat
       )}
     </>
   );
-}
+});
