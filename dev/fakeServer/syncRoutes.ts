@@ -74,7 +74,7 @@ function buildPullPage(state: FakeState, { query, getUser }: RouteRequest<unknow
   if (since > sequences.changeSequence || (since < sequences.purgedSequence && !isFullPull)) {
     throw new HttpError(410, 'cursor_expired');
   }
-  const nextSince = Math.min(since + PAGE_SIZE, sequences.changeSequence);
+  const nextSince = Math.min(since + Number(query.get('limit') ?? PAGE_SIZE), sequences.changeSequence);
   const rows = [...state.database.rows.values()].filter(
     (row) => row.propertyId === propertyId && row.sequence > since && row.sequence <= nextSince,
   );

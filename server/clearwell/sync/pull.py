@@ -19,13 +19,11 @@ from clearwell.records.json_queries import build_json_expression
 from clearwell.records.registry import RECORD_DEFINITIONS, RecordDefinition
 from clearwell.sync.schemas import PullCursor, PullQuery
 
-PAGE_SIZE = 1000
-
 
 def build_pull_page(user: User, query: PullQuery) -> str:
     """Returns a `PullResponse` as JSON text."""
     property_row = load_property(query.property_id, user, include_deleted=True)
-    next_since = min(query.since + PAGE_SIZE, property_row.change_sequence)
+    next_since = min(query.since + query.limit, property_row.change_sequence)
     cursor = PullCursor(
         next_since=next_since,
         has_more=next_since < property_row.change_sequence,

@@ -23,6 +23,7 @@ from clearwell.records.types import RecordType
 from clearwell.sync.models import ChangeStatus, RejectionReason
 
 MAX_CHANGES_PER_PUSH = 500
+PAGE_SIZE = 1000
 
 AnyRecord = Property | Pool | Target | Reading | Addition | Closure | Incident
 AnyRecordInput = PropertyInput | Pool | Target | ReadingInput | Addition | Closure | Incident
@@ -62,6 +63,8 @@ class PullQuery(Schema):
     since: Annotated[int, Field(ge=0, lt=2**53)]
     is_full_pull: bool = False
     """True on every page of a pull that began at 0."""
+    limit: Annotated[int, Field(ge=1, le=PAGE_SIZE)] = PAGE_SIZE
+    """How many sequence numbers the page covers."""
 
 
 class PulledRecords(Schema):

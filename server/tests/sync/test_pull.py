@@ -1,7 +1,6 @@
 from uuid import uuid4
 
-from clearwell.sync.pull import PAGE_SIZE
-from clearwell.sync.schemas import MAX_CHANGES_PER_PUSH
+from clearwell.sync.schemas import MAX_CHANGES_PER_PUSH, PAGE_SIZE
 from tests.support.records import build_change, build_edit, build_reading
 
 
@@ -28,6 +27,17 @@ def test_pages_cover_every_record_once_despite_an_edit_between_them(owner_client
     pulled_readings = first_page["records"]["readings"] + second_page["records"]["readings"]
     assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
     assert sorted(record["id"] for record in pulled_readings) == sorted(record["id"] for record in readings)
+
+
+def test_limit_shortens_the_page(owner_client, property_id, reading):
+    page = owner_client.pull(property_id, limit=1)
+
+    assert [name for name, records in page["records"].items() if records] == ["properties"]
+    assert (page["nextSince"], page["hasMore"]) == (1, True)
+
+
+def test_limit_above_the_page_size_is_400(owner_client, property_id):
+    assert owner_client.request_pull(property_id, limit=PAGE_SIZE + 1).status_code == 400
 
 
 def test_cursor_ahead_of_the_server_has_expired(owner_client, property_id):

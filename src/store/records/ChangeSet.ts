@@ -1,5 +1,6 @@
 import type { Ids } from '../../utils/platform/ports';
 import { pairWithType, type RecordByType, type RecordType } from '../../utils/records/recordTypes';
+import { replaceInvalidCharacters } from '../../utils/records/storableText';
 import { readRecords } from '../storage/entries';
 import type { Change } from '../storage/outbox';
 import type { Transaction } from '../storage/Transaction';
@@ -53,12 +54,13 @@ export class ChangeSet {
 
   /** `base` is the version that the user saw, if there was one. */
   add<Type extends RecordType>(type: Type, record: RecordByType[Type], base?: Stamps): RecordByType[Type] {
+    const storableRecord = replaceInvalidCharacters(record);
     this.changes.push({
-      ...pairWithType(type, record),
+      ...pairWithType(type, storableRecord),
       changeId: this.ids.createId(),
       baseUpdatedAt: base?.updatedAt ?? null,
     });
-    return record;
+    return storableRecord;
   }
 
   addDeletion<Type extends RecordType>(

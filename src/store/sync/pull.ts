@@ -6,8 +6,11 @@ import { type AnyRecord, pairWithType, type TypedRecord } from '../../utils/reco
 import { getRecordKey, MAX_RECORDS_PER_TRANSACTION, updateEntries } from '../storage/entries';
 import { type PropertyState, updatePropertyState } from '../storage/propertyState';
 import type { Entry } from '../storage/shards';
+import { BatchLimit } from './BatchLimit';
 import { loadPropertyState, type PropertyContext } from './context';
 import { findPropertyStatus, isRestoring } from './plan';
+
+const MAX_RECORDS_PER_PAGE = 1000;
 
 function listPageRecords({ records }: PullPage): TypedRecord[] {
   return [
@@ -78,11 +81,15 @@ async function storePage(context: PropertyContext, state: PropertyState, page: P
 
 /** Pulls pages until the device has every change of the property. */
 export async function pullRecords(context: PropertyContext): Promise<void> {
-  const { api, propertyId } = context;
+  const { api, database, propertyId, status } = context;
+  const changeSequence = findPropertyStatus(status, propertyId)?.changeSequence ?? 0;
+  const batchLimit = new BatchLimit(database, MAX_RECORDS_PER_PAGE);
   for (let hasMore = true; hasMore;) {
     const state = await loadPropertyState(context);
     const query = { propertyId, since: state.cursor, isFullPull: state.fullPullStartedAt !== null };
-    const page = await getResponseData(api.GET('/sync/pull', { params: { query } }));
+    const page = await batchLimit.sendRequest(changeSequence - state.cursor, (limit) =>
+      getResponseData(api.GET('/sync/pull', { params: { query: { ...query, limit } } })),
+    );
     await storePage(context, state, page);
     hasMore = page.hasMore;
   }

@@ -1,11 +1,12 @@
 import { getResponseData } from '../../utils/api/client';
 import { hasErrorCode } from '../../utils/api/errors';
 import { splitIntoBatches } from '../../utils/collections';
-import type { AnyRecord } from '../../utils/records/recordTypes';
+import { type AnyRecord, isLive } from '../../utils/records/recordTypes';
 import { getRecordKey, MAX_RECORDS_PER_TRANSACTION, updateEntries } from '../storage/entries';
 import { type Change, readOutbox, removeFromOutbox } from '../storage/outbox';
 import { type PropertyState, readPropertyState } from '../storage/propertyState';
 import type { Entry } from '../storage/shards';
+import { BatchLimit } from './BatchLimit';
 import type { PropertyContext } from './context';
 import { isRestoring } from './plan';
 import { recordRejections } from './rejections';
@@ -20,12 +21,15 @@ export interface ChangeOutcome {
   serverRecord: AnyRecord | null;
 }
 
+/** Returns the outcomes of the first one or more of `changes`, in order. */
+export type ChangeSender = (changes: Change[]) => Promise<ChangeOutcome[]>;
+
 export function rejectAll(changes: Change[], rejectionReason: string): ChangeOutcome[] {
   return changes.map((change) => ({ change, rejectionReason, serverRecord: null }));
 }
 
-/** Pushes at most `MAX_CHANGES_PER_PUSH` changes, and returns an outcome for each, in order. */
-export async function sendChanges(
+/** Pushes `changes` in one request, and returns an outcome for each, in order. */
+async function sendChanges(
   { api, propertyId }: PropertyContext,
   changes: Change[],
 ): Promise<ChangeOutcome[]> {
@@ -56,6 +60,25 @@ export async function sendChanges(
     }
     throw error;
   }
+}
+
+function isAdditionDeletion(change: Change | undefined): boolean {
+  return change?.type === 'addition' && !isLive(change.record);
+}
+
+/** If a reading's deletion loses a conflict, the server keeps only the additions deleted in the same push. */
+function takeBatch(changes: Change[], maxCount: number): Change[] {
+  let endIndex = maxCount;
+  while (isAdditionDeletion(changes[endIndex])) {
+    endIndex -= 1;
+  }
+  return changes.slice(0, endIndex > 0 ? endIndex : maxCount);
+}
+
+export function createChangeSender(context: PropertyContext): ChangeSender {
+  const batchLimit = new BatchLimit(context.database, MAX_CHANGES_PER_PUSH);
+  return (changes) =>
+    batchLimit.sendRequest(changes.length, (maxCount) => sendChanges(context, takeBatch(changes, maxCount)));
 }
 
 /** A later edit of the record has another `changeId`, so it stays pending. */
@@ -116,18 +139,16 @@ async function settleChanges(context: PropertyContext, outcomes: ChangeOutcome[]
 }
 
 /** Passes the outbox to `getOutcomes`, oldest changes first, until it is empty. */
-export async function drainOutbox(
-  context: PropertyContext,
-  getOutcomes: (changes: Change[]) => Promise<ChangeOutcome[]>,
-): Promise<void> {
+export async function drainOutbox(context: PropertyContext, getOutcomes: ChangeSender): Promise<void> {
   const { database, propertyId } = context;
+  // `takeBatch` inspects the change after a full batch.
   const readBatch = (): Promise<Change[]> =>
-    database.transact((transaction) => readOutbox(transaction, propertyId, MAX_CHANGES_PER_PUSH));
+    database.transact((transaction) => readOutbox(transaction, propertyId, MAX_CHANGES_PER_PUSH + 1));
   for (let changes = await readBatch(); changes.length > 0; changes = await readBatch()) {
     await settleChanges(context, await getOutcomes(changes));
   }
 }
 
 export function pushOutbox(context: PropertyContext): Promise<void> {
-  return drainOutbox(context, (changes) => sendChanges(context, changes));
+  return drainOutbox(context, createChangeSender(context));
 }

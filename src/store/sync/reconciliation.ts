@@ -5,6 +5,7 @@ import {
   type AnyRecord,
   canWriteRecord,
   isLive,
+  isStructureRecord,
   pairWithType,
   RECORD_TYPES,
   type TypedRecord,
@@ -15,12 +16,13 @@ import {
   MAX_RECORDS_PER_TRANSACTION,
   updateEntries,
 } from '../storage/entries';
+import { readAccountState } from '../storage/accountState';
 import type { Change } from '../storage/outbox';
 import { queryShardNames } from '../storage/queries';
 import { readShards } from '../storage/shards';
 import { loadPropertyState, type PropertyContext, savePropertyState } from './context';
-import { findPropertyStatus } from './plan';
-import { type ChangeOutcome, MAX_CHANGES_PER_PUSH, sendChanges } from './push';
+import { findPropertyStatus, isRestoring } from './plan';
+import { type ChangeOutcome, type ChangeSender, createChangeSender, rejectAll } from './push';
 import { recordRejections } from './rejections';
 
 /** Reads one shard in each transaction, so saves can come between. */
@@ -86,13 +88,14 @@ function isSettled({ change, rejectionReason, serverRecord }: ChangeOutcome): bo
 /** Returns the number of `records` that are still not confirmed. */
 async function resendBatch(
   context: PropertyContext,
+  sendChanges: ChangeSender,
   records: TypedRecord[],
   generation: number,
 ): Promise<number> {
   const changes = records.flatMap((record) => buildVersionChanges(context, record));
   const outcomes: ChangeOutcome[] = [];
-  for (const batch of splitIntoBatches(changes, MAX_CHANGES_PER_PUSH)) {
-    outcomes.push(...(await sendChanges(context, batch)));
+  while (outcomes.length < changes.length) {
+    outcomes.push(...(await sendChanges(changes.slice(outcomes.length))));
   }
   const settledGroups = [
     ...groupBy(outcomes, ({ change }) => `${change.type}/${change.record.id}`).values(),
@@ -123,9 +126,38 @@ export async function resendLostRecords(context: PropertyContext): Promise<void>
   const sendableRecords = RECORD_TYPES.flatMap((type) =>
     records.filter((record) => record.type === type && canWriteRecord(role, record)),
   );
+  const sendChanges = createChangeSender(context);
   let remainingCount = records.length - sendableRecords.length;
   for (const batch of splitIntoBatches(sendableRecords, MAX_RECORDS_PER_TRANSACTION)) {
-    remainingCount += await resendBatch(context, batch, generation);
+    remainingCount += await resendBatch(context, sendChanges, batch, generation);
   }
   await savePropertyState(context, () => ({ reconciliation: remainingCount > 0 ? 'awaitChanges' : null }));
+}
+
+/** Only a reading names its author. */
+function mayBeOwnLogRecord(typedRecord: TypedRecord, userId: string): boolean {
+  return typedRecord.type === 'reading'
+    ? typedRecord.record.updatedBy === userId
+    : !isStructureRecord(typedRecord);
+}
+
+/** Moves the user's records that wait to be sent back to the rejected list. For use before a revocation. */
+export async function rejectLostRecords(context: PropertyContext): Promise<void> {
+  const { database, propertyId, ids, status } = context;
+  const state = await loadPropertyState(context);
+  const role = (await database.transact(readAccountState)).accessByPropertyId[propertyId]?.role;
+  // During the full pull, an unconfirmed record may still be on the server.
+  if (!isRestoring(state) || state.fullPullStartedAt !== null || role === 'viewer') {
+    return;
+  }
+  const changes = (await listUnconfirmedRecords(context, state.generation))
+    .filter((typedRecord) => isLive(typedRecord.record) && mayBeOwnLogRecord(typedRecord, status.user.id))
+    .map((typedRecord) => ({ ...typedRecord, changeId: ids.createId(), baseUpdatedAt: null }));
+  for (const batch of splitIntoBatches(changes, MAX_RECORDS_PER_TRANSACTION)) {
+    const updates = batch.map((change) => setSyncedRecord(change, null, state.generation));
+    await database.transact(async (transaction) => {
+      await recordRejections(transaction, context, rejectAll(batch, 'revoked'));
+      await updateEntries(transaction, propertyId, updates);
+    });
+  }
 }

@@ -5,6 +5,7 @@ import { getVisibleRecord, listRecords, readShards, STRUCTURE_SHARD } from '../s
 import type { Transaction } from '../storage/Transaction';
 import type { PropertyContext, SyncContext } from './context';
 import { drainOutbox, rejectAll } from './push';
+import { rejectLostRecords } from './reconciliation';
 
 /** Hides the property and marks its keys for removal. Returns false if a save has refilled the outbox. */
 async function detachProperty(transaction: Transaction, propertyId: string): Promise<boolean> {
@@ -31,6 +32,7 @@ async function detachProperty(transaction: Transaction, propertyId: string): Pro
 
 /** Its keys stay until the next call of `removeRevokedProperties`. */
 export async function dropProperty(context: PropertyContext): Promise<void> {
+  await rejectLostRecords(context);
   do {
     await drainOutbox(context, (changes) => Promise.resolve(rejectAll(changes, 'revoked')));
   } while (

@@ -1,5 +1,6 @@
 import { getResponseData } from '../../utils/api/client';
 import { ApiError, hasHttpStatus } from '../../utils/api/errors';
+import { REQUEST_TIMEOUT_MS } from '../../utils/api/transport';
 import type { ServerStatus } from '../../utils/api/types';
 import { saveProfile } from '../session/accountThunks';
 import type { AccountDatabase } from '../storage/AccountDatabase';
@@ -9,6 +10,7 @@ import type { AppThunk } from '../types';
 import type { SyncContext } from './context';
 import { getFullPullTargets, listDuePropertyIds } from './plan';
 import { removeRevokedProperties } from './revocation';
+import { selectServerOffsetMs } from './selectors';
 import { fullPullsPlanned, type SyncFailure, syncFinished, syncStarted } from './slice';
 import { syncProperty } from './syncProperty';
 import type { SyncOutcome } from './SyncScheduler';
@@ -29,6 +31,12 @@ function isAccountWide(error: unknown): boolean {
     error instanceof ApiError &&
     (error.kind !== 'http' || hasHttpStatus(error, 401) || hasHttpStatus(error, 429))
   );
+}
+
+/** Returns null if the app was suspended or the device's clock was changed during the request. */
+function measureOffsetMs(status: ServerStatus, sentAtMs: number, receivedAtMs: number): number | null {
+  const isReliable = Math.abs(receivedAtMs - sentAtMs) <= REQUEST_TIMEOUT_MS;
+  return isReliable ? Date.parse(status.serverTime) - receivedAtMs : null;
 }
 
 /** A property that `status` does not list keeps its access: it is not pushed yet, or was lost in a restore. */
@@ -70,8 +78,9 @@ async function syncProperties(context: SyncContext, propertyIds: string[]): Prom
 
 function exchangeChanges(database: AccountDatabase): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, platform: { clock, ids } }) => {
+    const sentAtMs = clock.now();
     const status: ServerStatus = await getResponseData(api.GET('/sync/status'));
-    const offsetMs = Date.parse(status.serverTime) - clock.now();
+    const offsetMs = measureOffsetMs(status, sentAtMs, clock.now()) ?? selectServerOffsetMs(getState());
     const context = { api, database, ids, status };
     await removeRevokedProperties(context);
     await storeStatus(context, offsetMs);

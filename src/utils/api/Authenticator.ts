@@ -67,7 +67,8 @@ export class Authenticator {
     const session = await getResponseData(
       anonymousApi.POST('/auth/refresh', { body: { refreshToken } }),
     ).catch((error: unknown) => {
-      if (!hasHttpStatus(error, 401)) {
+      // A 401 without the API's error code comes from a proxy, and says nothing about the session.
+      if (!hasHttpStatus(error, 401) || error.code === null) {
         throw error;
       }
       return null;

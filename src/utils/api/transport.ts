@@ -17,6 +17,7 @@ async function buildHttpError(response: Response): Promise<ApiError> {
   );
 }
 
+/** The timeout covers the body too: React Native's `fetch` resolves only after the whole response arrived. */
 export function createTransport({ http, clock }: Pick<Platform, 'http' | 'clock'>): SendRequest {
   return async (request) => {
     const controller = new AbortController();

@@ -85,6 +85,15 @@ describe('a 401', () => {
     },
   );
 
+  it('does not sign out if a proxy answers the refresh with a 401', async () => {
+    const device = await createSignedInStore();
+    device.platform.http.fetch = async () => new Response('<h1>Unauthorized</h1>', { status: 401 });
+
+    await syncDevices(device);
+
+    expect(selectAppPhase(device.store.getState())).toBe('ready');
+  });
+
   it('leads to sign-in if the refresh is refused, and the pending change survives', async () => {
     const device = await createDeviceWithPendingReading();
     device.server.revokeAllSessions();

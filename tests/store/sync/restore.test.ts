@@ -144,3 +144,23 @@ it('keeps the reading of a member who joined again after the backup', async () =
 
   expect(await readAllReadings(editor, pool.id)).toHaveLength(1);
 });
+
+it('lists a member’s own unsent readings as rejected when access is revoked after a restore', async () => {
+  const owner = await createStoreWithPool({ readings: [{ ph: 7.0 }] });
+  const { server, property } = owner;
+  const editor = await addMemberDevice(owner, 'editor');
+  const backup = server.createBackup();
+  const spa = await addPool(owner);
+  await logReading(owner, spa.id, { ph: 7.1 });
+  await syncDevices(owner, editor);
+  await logReading(editor, spa.id, { ph: 7.2 });
+  server.restoreBackup(backup);
+  await syncDevices(editor);
+  server.revokeMembership({ propertyId: property.id, email: 'editor@example.com' });
+
+  await syncDevices(editor);
+
+  expect(selectRejectedChanges(editor.store.getState())).toMatchObject([
+    { reason: 'revoked', poolName: 'Spa', record: { ph: 7.2 } },
+  ]);
+});
