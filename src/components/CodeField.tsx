@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextField } from './TextField';
-import { TEXT_STYLES } from './theme/tokens';
+import { INPUT_TEXT_STYLES } from './theme/tokens';
 
 export const CODE_LENGTH = 6;
 
@@ -30,6 +30,5 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  // A line height moves the text of an iOS input off its center.
-  input: { ...TEXT_STYLES.fieldValue, lineHeight: undefined, letterSpacing: 10, textAlign: 'center' },
+  input: { ...INPUT_TEXT_STYLES.number, letterSpacing: 10, textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { usePlatform } from '../hooks/usePlatform';
 import { useTimeContext } from '../hooks/useTimeContext';
 import type { DateTimePickerProps } from '../utils/platform/ports';
 import { formatClockTime, formatDateTime, formatDay } from '../utils/time/formatTime';
-import { getLocalDay } from '../utils/time/localTime';
+import { getLocalDay, getZonedInstant } from '../utils/time/localTime';
 import { SelectTrigger } from './SelectTrigger';
 import { Touchable } from './Touchable';
 
@@ -23,7 +23,7 @@ export function DateTimeField({
   const { DateTimePicker, clock } = usePlatform();
   const timeContext = useTimeContext();
   const [isOpen, setIsOpen] = useState(false);
-  const instant = { at: valueMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(valueMs) };
+  const instant = getZonedInstant(valueMs, clock);
   const valueLabel = {
     date: formatDay(getLocalDay(instant), timeContext),
     time: formatClockTime(instant, timeContext.uses24HourClock),

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
-import { areInitialsValid } from '../utils/readings/initials';
+import { areInitialsValid, INITIALS_ERROR } from '../utils/readings/initials';
 import { TextField } from './TextField';
 
 interface InitialsFieldProps {
@@ -19,7 +19,7 @@ export function InitialsField({ value, isValidated, hint, ref, onChange }: Initi
       label="Initials"
       value={value}
       hint={hint}
-      error={isValidated && !areInitialsValid(value) ? 'Enter initials, 1 to 4 letters' : null}
+      error={isValidated && !areInitialsValid(value) ? INITIALS_ERROR : null}
       autoCapitalize="characters"
       autoCorrect={false}
       maxLength={8}

@@ -4,7 +4,7 @@ import { useFocusState } from '../hooks/useFocusState';
 import { Row } from './Stack';
 import { getMaxFontScale, Text } from './Text';
 import { FieldError } from './TextField';
-import { RADII, SPACING, TEXT_STYLES } from './theme/tokens';
+import { INPUT_TEXT_STYLES, RADII, SPACING } from './theme/tokens';
 import { createThemedStyles, useColors } from './theme/useTheme';
 
 /** Gives an empty line its height. */
@@ -121,5 +121,5 @@ const useStyles = createThemedStyles((colors) => ({
   error: { paddingHorizontal: 0 },
   blankInputArea: { gap: 0 },
   inputArea: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs, overflow: 'hidden' },
-  input: { ...TEXT_STYLES.fieldValue, lineHeight: undefined, width: '100%', padding: 0, color: colors.text },
+  input: { ...INPUT_TEXT_STYLES.number, width: '100%', padding: 0, color: colors.text },
 }));

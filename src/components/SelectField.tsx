@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { SelectTrigger, type SelectVariant } from './SelectTrigger';
 import { Sheet } from './Sheet';
-import { FONTS, OPACITY } from './theme/tokens';
+import { INPUT_TEXT_STYLES, OPACITY } from './theme/tokens';
 import { createThemedStyles } from './theme/useTheme';
 import { Touchable } from './Touchable';
 
@@ -118,7 +118,7 @@ function DropdownSelect<Value extends string>(
 const useStyles = createThemedStyles((colors) => ({
   container: { flexShrink: 1, minWidth: 0 },
   disabled: { opacity: OPACITY.disabled },
-  wheelItem: { fontFamily: FONTS.medium, fontSize: 19, color: colors.text },
+  wheelItem: { ...INPUT_TEXT_STYLES.pickerItem, color: colors.text },
   // The picker lies over the trigger and takes its taps. TalkBack skips a view whose opacity is 0.
   overlay: { opacity: 0.005, overflow: 'hidden' },
   dropdown: { width: '100%', height: '100%' },

@@ -10,7 +10,7 @@ import {
 import { useFocusState } from '../hooks/useFocusState';
 import { Column } from './Stack';
 import { getMaxFontScale, Text } from './Text';
-import { FONTS, OPACITY, RADII, SIZES, SPACING } from './theme/tokens';
+import { INPUT_TEXT_STYLES, OPACITY, RADII, SIZES, SPACING } from './theme/tokens';
 import { createThemedStyles, useColors } from './theme/useTheme';
 
 interface TextFieldProps extends TextInputProps {
@@ -119,8 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.button - 4,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
-    fontFamily: FONTS.regular,
-    fontSize: 17,
+    ...INPUT_TEXT_STYLES.text,
     color: colors.text,
   },
   multiline: { minHeight: 88, paddingVertical: SPACING.md, textAlignVertical: 'top' },

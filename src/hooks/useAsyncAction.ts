@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-interface AsyncAction<Args extends unknown[]> {
+export interface AsyncAction<Args extends unknown[]> {
   run: (...args: Args) => void;
   isRunning: boolean;
   /** What the last run threw, until the next run starts. */

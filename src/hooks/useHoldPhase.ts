@@ -1,18 +1,14 @@
 import { getHoldEndMs, getHoldPhase, type HoldPhase } from '../utils/compliance/contamination';
 import type { Incident } from '../utils/records/types';
-import { DAY_MS, getLocalMonth } from '../utils/time/localTime';
+import { getCoveringMonths } from '../utils/time/localTime';
 import { usePoolRecords } from './usePoolRecords';
 
 /** Checks the hold against every reading during it. It is never `complete` before those readings are loaded. */
 export function useHoldPhase(incident: Incident, nowMs: number): HoldPhase {
   const startMs = Date.parse(incident.holdStartedAt ?? incident.occurredAt);
   const endMs = getHoldEndMs(incident) ?? startMs;
-  // A day on each side covers readings from any time zone.
-  const { status, records } = usePoolRecords(
-    incident.poolId,
-    getLocalMonth({ at: startMs - DAY_MS, utcOffsetMinutes: 0 }),
-    getLocalMonth({ at: endMs + DAY_MS, utcOffsetMinutes: 0 }),
-  );
+  const { fromMonth, toMonth } = getCoveringMonths(startMs, endMs);
+  const { status, records } = usePoolRecords(incident.poolId, fromMonth, toMonth);
   const phase = getHoldPhase(incident, records.readings, nowMs);
   return phase === 'complete' && status !== 'ready' ? 'running' : phase;
 }

@@ -1,7 +1,7 @@
 import { type PoolEventValues, resolveEventMs } from '../utils/compliance/poolEventForm';
 import { normalizeInitials } from '../utils/readings/initials';
+import { useCorrectedClock } from './useCorrectedClock';
 import { usePlatform } from './usePlatform';
-import { useCorrectedClock } from './useTimeContext';
 
 interface PoolEventStamp {
   at: string;

@@ -1,14 +1,15 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { selectAreRemindersEnabled, selectRetestReminders } from '../store/preferences/selectors';
-import { selectAppPhase, selectExpiredSessionEmail } from '../store/session/selectors';
 import { buildReminders } from '../utils/compliance/reminders';
+import { createSerialQueue } from '../utils/createSerialQueue';
 import type { ScheduledNotification } from '../utils/platform/ports';
 import { HOUR_MS } from '../utils/time/localTime';
 import { useAppSelector } from './useAppStore';
+import { useCorrectedClock } from './useCorrectedClock';
 import { useIsFirstSync } from './useIsFirstSync';
 import { usePlatform } from './usePlatform';
 import { usePoolStates } from './usePoolStates';
-import { useCorrectedClock, useTimeContext } from './useTimeContext';
+import { useTimeContext } from './useTimeContext';
 
 /** Keeps the phone's scheduled notifications equal to what the records call for. */
 export function useReminderScheduler(): void {
@@ -20,16 +21,14 @@ export function useReminderScheduler(): void {
   const getNow = useCorrectedClock();
   // Extends the scheduled window hourly, and on return to the foreground or from the permission prompt.
   const { now: refreshedAt } = useTimeContext(HOUR_MS);
-  const lastUpdate = useRef(Promise.resolve());
+  const [enqueueUpdate] = useState(createSerialQueue);
 
   const replaceScheduled = useCallback(
     (reminders: ScheduledNotification[]) => {
       // Updates run in order. A failed one is repeated by the next change or refresh.
-      lastUpdate.current = lastUpdate.current
-        .then(() => notifications.replaceScheduled(reminders))
-        .catch(() => undefined);
+      enqueueUpdate(() => notifications.replaceScheduled(reminders)).catch(() => undefined);
     },
-    [notifications],
+    [enqueueUpdate, notifications],
   );
 
   useEffect(() => {
@@ -53,18 +52,4 @@ export function useReminderScheduler(): void {
     getNow,
     refreshedAt,
   ]);
-}
-
-/** Cancels the reminders once the user has signed out. They stay when the session has only expired. */
-export function useReminderCleanup(): void {
-  const { notifications } = usePlatform();
-  const hasSignedOut = useAppSelector(
-    (state) => selectAppPhase(state) === 'signedOut' && selectExpiredSessionEmail(state) === null,
-  );
-
-  useEffect(() => {
-    if (hasSignedOut) {
-      notifications.replaceScheduled([]).catch(() => undefined);
-    }
-  }, [notifications, hasSignedOut]);
 }

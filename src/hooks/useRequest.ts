@@ -10,7 +10,7 @@ interface RequestState<Data> {
 /** Runs `load` on mount, and again when `load` or `revision` changes. `load` must be memoized. */
 export function useRequest<Data>(load: () => Promise<Data>, revision?: unknown): RequestState<Data> {
   const [state, setState] = useState<{ data: Data | null; error: unknown }>({ data: null, error: null });
-  const [attempt, setAttempt] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -21,11 +21,11 @@ export function useRequest<Data>(load: () => Promise<Data>, revision?: unknown):
     return () => {
       isCurrent = false;
     };
-  }, [load, revision, attempt]);
+  }, [load, revision, retryCount]);
 
   const reload = useCallback(() => {
     setState(({ data }) => ({ data, error: null }));
-    setAttempt((count) => count + 1);
+    setRetryCount((count) => count + 1);
   }, []);
 
   return { ...state, reload };

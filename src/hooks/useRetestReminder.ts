@@ -3,6 +3,7 @@ import { selectRetestReminders } from '../store/preferences/selectors';
 import { selectPoolSummary } from '../store/records/selectors';
 import { isRetestPending } from '../utils/compliance/reminders';
 import { formatInlineDateTime } from '../utils/time/formatTime';
+import { getZonedInstant } from '../utils/time/localTime';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useConfirm } from './useConfirm';
 import { usePlatform } from './usePlatform';
@@ -29,7 +30,7 @@ export function useRetestReminder(poolId: string): RetestReminder {
   async function schedule(fireAtMs: number): Promise<void> {
     if ((await notifications.requestPermission()) === 'granted') {
       dispatch(retestReminderSet({ poolId, fireAtMs }));
-      const instant = { at: fireAtMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(fireAtMs) };
+      const instant = getZonedInstant(fireAtMs, clock);
       showToast(`Reminder set for ${formatInlineDateTime(instant, timeContext)}`);
       return;
     }

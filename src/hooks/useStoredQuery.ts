@@ -10,7 +10,7 @@ interface StoredQuery<Result> {
   retry: () => void;
 }
 
-interface Answer<Result> {
+interface QueryOutcome<Result> {
   query: AppThunk<Promise<Result>>;
   status: QueryStatus;
   result: Result;
@@ -26,8 +26,8 @@ export function useStoredQuery<Result>(
   emptyResult: Result,
 ): StoredQuery<Result> {
   const dispatch = useAppDispatch();
-  const [answer, setAnswer] = useState<Answer<Result> | null>(null);
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [outcome, setOutcome] = useState<QueryOutcome<Result> | null>(null);
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     if (!query) {
@@ -36,22 +36,22 @@ export function useStoredQuery<Result>(
     let isCurrent = true;
     void dispatch(query)
       .then(
-        (result): Answer<Result> => ({ query, status: 'ready', result }),
-        (): Answer<Result> => ({ query, status: 'error', result: emptyResult }),
+        (result): QueryOutcome<Result> => ({ query, status: 'ready', result }),
+        (): QueryOutcome<Result> => ({ query, status: 'error', result: emptyResult }),
       )
-      .then((nextAnswer) => isCurrent && setAnswer(nextAnswer));
+      .then((nextOutcome) => isCurrent && setOutcome(nextOutcome));
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, query, revision, attemptCount, emptyResult]);
+  }, [dispatch, query, revision, retryCount, emptyResult]);
 
   const retry = useCallback(() => {
-    setAnswer(null);
-    setAttemptCount((count) => count + 1);
+    setOutcome(null);
+    setRetryCount((count) => count + 1);
   }, []);
 
-  if (answer?.query === query) {
-    return { status: answer.status, result: answer.result, retry };
+  if (outcome?.query === query) {
+    return { status: outcome.status, result: outcome.result, retry };
   }
   return { status: query ? 'loading' : 'ready', result: emptyResult, retry };
 }

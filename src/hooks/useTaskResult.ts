@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { TaskControls } from '../utils/csv/task';
+import type { TaskControls } from '../utils/task';
 
 type StartTask<Result> = (controls: TaskControls) => Promise<Result>;
 

@@ -1,23 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { selectServerOffsetMs } from '../store/sync/selectors';
 import type { TimeContext } from '../utils/time/formatTime';
+import { getZonedInstant } from '../utils/time/localTime';
 import { useAppSelector } from './useAppStore';
 import { usePlatform } from './usePlatform';
 
 const DEFAULT_INTERVAL_MS = 30_000;
-
-/** Returns a function that reads the server-corrected time. Use it to stamp a record. */
-export function useCorrectedClock(): () => TimeContext['now'] {
-  const { clock } = usePlatform();
-  const serverOffsetMs = useAppSelector(selectServerOffsetMs);
-  return useMemo(
-    () => () => {
-      const at = clock.now() + serverOffsetMs;
-      return { at, utcOffsetMinutes: clock.getUtcOffsetMinutes(at) };
-    },
-    [clock, serverOffsetMs],
-  );
-}
 
 /** Returns the server-corrected time for display. It advances every `intervalMs`, and on return to the foreground. */
 export function useTimeContext(intervalMs = DEFAULT_INTERVAL_MS): TimeContext {
@@ -35,11 +23,11 @@ export function useTimeContext(intervalMs = DEFAULT_INTERVAL_MS): TimeContext {
     };
   }, [clock, lifecycle, intervalMs]);
 
-  return useMemo(() => {
-    const at = deviceNowMs + serverOffsetMs;
-    return {
-      now: { at, utcOffsetMinutes: clock.getUtcOffsetMinutes(at) },
+  return useMemo(
+    () => ({
+      now: getZonedInstant(deviceNowMs + serverOffsetMs, clock),
       uses24HourClock: locale.uses24HourClock(),
-    };
-  }, [clock, locale, deviceNowMs, serverOffsetMs]);
+    }),
+    [clock, locale, deviceNowMs, serverOffsetMs],
+  );
 }

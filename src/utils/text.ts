@@ -15,3 +15,8 @@ export function formatList(items: string[]): string {
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Returns "86%". Rounds down, so "100%" means that there is no exception. */
+export function formatShare(count: number, totalCount: number): string {
+  return `${Math.floor((count * 100) / totalCount)}%`;
+}

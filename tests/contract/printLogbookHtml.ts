@@ -1,7 +1,7 @@
 /** Reads a property's pulled records from standard input, and prints a month's HTML as a phone builds it. */
 import { readFileSync } from 'node:fs';
+import { getLogbookFileName } from '../../src/utils/fileName';
 import { buildPoolMonth } from '../../src/utils/logbook/buildPoolMonth';
-import { getLogbookFileName } from '../../src/utils/logbook/fileName';
 import { buildLogbookHtml } from '../../src/utils/logbook/html/buildLogbookHtml';
 import {
   compareByCreation,

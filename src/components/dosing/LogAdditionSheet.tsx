@@ -1,8 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCorrectedClock } from '../../hooks/useCorrectedClock';
 import type { SheetState } from '../../hooks/useSheetState';
-import { useCorrectedClock } from '../../hooks/useTimeContext';
 import { useToast } from '../../hooks/useToast';
 import { selectInitials } from '../../store/preferences/selectors';
 import { saveAddition } from '../../store/records/eventThunks';
@@ -11,9 +11,9 @@ import { getAdditionFields } from '../../utils/dosing/additionForm';
 import { formatProductAmount } from '../../utils/dosing/describeDose';
 import type { ProductAmount } from '../../utils/dosing/types';
 import type { Wait } from '../../utils/dosing/waits';
+import { formatNameAndVolume } from '../../utils/pools/poolLabels';
 import { areInitialsValid } from '../../utils/readings/initials';
 import type { Pool, UnitSystem } from '../../utils/records/types';
-import { formatVolume } from '../../utils/units/volume';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { SaveFailedNotice } from '../SaveFailedNotice';
@@ -58,7 +58,7 @@ function LogAdditionForm({
   const { dose, wait, onLogged } = request;
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const readClock = useCorrectedClock();
+  const getNow = useCorrectedClock();
   const [initials, setInitials] = useState(useAppSelector(selectInitials));
   const [isSubmitted, setIsSubmitted] = useState(false);
   // The button stays pressable while the sheet slides out.
@@ -70,7 +70,7 @@ function LogAdditionForm({
       return;
     }
     await dispatch(
-      saveAddition({ ...getAdditionFields(dose, readClock(), initials), poolId: pool.id, readingId }),
+      saveAddition({ ...getAdditionFields(dose, getNow(), initials), poolId: pool.id, readingId }),
     );
     isSaved.current = true;
     sheet.close();
@@ -84,10 +84,9 @@ function LogAdditionForm({
         <Column gap="none">
           <Text variant="hero">{formatProductAmount(dose, units)}</Text>
           <Text variant="bodyStrong">{formatProductName(dose.productId, dose.strengthPercent)}</Text>
-          <Text
-            variant="secondary"
-            color="textMuted"
-          >{`${pool.name} · ${formatVolume(pool.volumeGallons, units)}`}</Text>
+          <Text variant="secondary" color="textMuted">
+            {formatNameAndVolume(pool, units)}
+          </Text>
         </Column>
       </Card>
       <WaitNotice wait={wait} units={units} />

@@ -1,9 +1,10 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { describeWaitCause, formatEpochTime } from '../../utils/dosing/describeDose';
+import { describeWaitCause } from '../../utils/dosing/describeDose';
 import type { Wait } from '../../utils/dosing/waits';
 import type { UnitSystem } from '../../utils/records/types';
+import { formatEpochTime } from '../../utils/time/formatTime';
 import { Notice } from '../Notice';
 
 /** Warns that an earlier addition is still mixing. */

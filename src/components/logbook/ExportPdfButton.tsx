@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCorrectedClock } from '../../hooks/useCorrectedClock';
 import { useHasPro } from '../../hooks/useHasPro';
 import { useIsFirstSync } from '../../hooks/useIsFirstSync';
-import { useCorrectedClock } from '../../hooks/useTimeContext';
 import { useToast } from '../../hooks/useToast';
 import { exportLogbookPdf } from '../../store/logbook/thunks';
 import { Button } from '../Button';
@@ -22,12 +22,12 @@ export function ExportPdfButton({ propertyId, month, style }: ExportPdfButtonPro
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
-  const readClock = useCorrectedClock();
+  const getNow = useCorrectedClock();
   const hasPro = useHasPro(propertyId);
   // Until the first sync ends, the PDF would report tested days as missed.
   const isFirstSync = useIsFirstSync(propertyId);
   const exportAction = useAsyncAction(() =>
-    dispatch(exportLogbookPdf({ propertyId, month, now: readClock() })).catch(() =>
+    dispatch(exportLogbookPdf({ propertyId, month, now: getNow() })).catch(() =>
       showToast('Couldn’t export the PDF. Check your phone’s free space and try again.', 'error'),
     ),
   );

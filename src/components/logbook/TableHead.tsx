@@ -7,10 +7,10 @@ import { RADII, SIZES, SPACING } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 import { TableText } from './TableText';
-import type { TableLayout } from './useTableLayout';
+import type { ScreenTableLayout } from './useTableLayout';
 
 interface TableHeadProps {
-  layout: TableLayout;
+  layout: ScreenTableLayout;
   pageIndex: number;
   onPageChange: (pageIndex: number) => void;
 }

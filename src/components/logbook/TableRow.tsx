@@ -14,7 +14,7 @@ import { type ColorName, RADII, SIZES, SPACING } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 import { TableText } from './TableText';
-import type { TableLayout } from './useTableLayout';
+import type { ScreenTableLayout } from './useTableLayout';
 
 const CELL_PADDING = 3;
 
@@ -29,7 +29,7 @@ interface TableRowProps {
   screenRow: ScreenRow;
   columns: LogbookColumn[];
   visibleColumns: ScreenColumn[];
-  layout: TableLayout;
+  layout: ScreenTableLayout;
   isLast: boolean;
   onOpenReading: (reading: Reading) => void;
 }

@@ -9,7 +9,7 @@ import { SPACING, TEXT_STYLES } from '../theme/tokens';
 /** Above this scale, the day, the time and the initials would leave no room for a value. */
 export const MAX_TABLE_FONT_SCALE = 1.3;
 
-export interface TableLayout {
+export interface ScreenTableLayout {
   dayWidth: number;
   timeWidth: number;
   initialsWidth: number;
@@ -22,7 +22,7 @@ const HORIZONTAL_INSET = 2 * (SPACING.lg + 1 + SPACING.md);
 const DAY_WIDTH = 3.8;
 const TIME_WIDTH = 4.6;
 
-export function useTableLayout(poolMonth: PoolMonth | null): TableLayout {
+export function useTableLayout(poolMonth: PoolMonth | null): ScreenTableLayout {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const rowWidth = width - insets.left - insets.right - HORIZONTAL_INSET;

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { type BoundedWater, summarizeLsi } from '../../utils/readings/lsiSummary';
+import { type LsiInput, summarizeLsi } from '../../utils/readings/lsiSummary';
 import { Badge } from '../Badge';
 
 const BAND_BADGES = {
@@ -12,7 +12,7 @@ const BAND_BADGES = {
 } as const;
 
 /** Renders nothing if `water` lacks an input of the saturation index. */
-export function LsiChip({ water }: { water: BoundedWater }): ReactElement | null {
+export function LsiChip({ water }: { water: LsiInput }): ReactElement | null {
   const { band, valueText, statusText } = summarizeLsi(water);
   if (band === null) {
     return null;

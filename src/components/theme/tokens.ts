@@ -103,3 +103,12 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** These have no line height, which would move the text of an iOS input off its center. */
+export const INPUT_TEXT_STYLES = {
+  number: { ...TEXT_STYLES.fieldValue, lineHeight: undefined },
+  initials: { ...TEXT_STYLES.cardTitle, lineHeight: undefined },
+  text: { fontFamily: FONTS.regular, fontSize: 17 },
+  search: { fontFamily: FONTS.regular, fontSize: 16 },
+  pickerItem: { fontFamily: FONTS.medium, fontSize: 19 },
+} satisfies Record<string, TextStyle>;

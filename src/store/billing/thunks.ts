@@ -1,7 +1,7 @@
 import { getResponseData } from '../../utils/api/client';
 import { describeApiError, hasErrorCode } from '../../utils/api/errors';
 import type { Entitlement } from '../../utils/api/types';
-import { isActive } from '../../utils/billing/planLabels';
+import { getActiveEntitlement } from '../../utils/billing/plans';
 import type { PurchaseResult, Receipt } from '../../utils/platform/ports';
 import { saveProfile } from '../session/accountThunks';
 import { selectEntitlement, selectUser } from '../session/selectors';
@@ -48,7 +48,7 @@ export function purchasePlan(productId: string): AppThunk<Promise<PurchaseOutcom
       const entitlement = await dispatch(verifyReceipt(result.receipt));
       // The new seat limit is stamped on the user's properties.
       void dispatch(runSync());
-      if (!isActive(entitlement, platform.clock.now() + selectServerOffsetMs(getState()))) {
+      if (!getActiveEntitlement(entitlement, platform.clock.now() + selectServerOffsetMs(getState()))) {
         return { status: 'pending' };
       }
       return { status: entitlement.productId === productId ? 'active' : 'deferred' };
@@ -66,7 +66,8 @@ export function restorePurchases(): AppThunk<Promise<boolean>> {
     for (const receipt of await platform.billing.restore()) {
       await dispatch(verifyReceipt(receipt));
     }
-    return isActive(selectEntitlement(getState()), platform.clock.now() + selectServerOffsetMs(getState()));
+    const nowMs = platform.clock.now() + selectServerOffsetMs(getState());
+    return getActiveEntitlement(selectEntitlement(getState()), nowMs) !== null;
   };
 }
 

@@ -1,8 +1,8 @@
+import { getLogbookFileName } from '../../utils/fileName';
 import { buildPoolMonth } from '../../utils/logbook/buildPoolMonth';
-import { getLogbookFileName } from '../../utils/logbook/fileName';
 import { buildLogbookHtml } from '../../utils/logbook/html/buildLogbookHtml';
-import { getPoolToday, hasRecordsBefore } from '../../utils/logbook/poolCalendar';
 import type { Logbook } from '../../utils/logbook/types';
+import { getPoolToday, hasRecordsBefore } from '../../utils/pools/poolCalendar';
 import { getLocalDay, type ZonedInstant } from '../../utils/time/localTime';
 import { readPoolRecords } from '../records/readThunks';
 import { selectPools, selectPoolSummary, selectProperty, selectTargetRanges } from '../records/selectors';

@@ -1,10 +1,10 @@
 import { compareStrings, groupBy } from '../../utils/collections';
 import { formatReadingsCsv, type ExportedReading } from '../../utils/csv/formatReadingsCsv';
-import { runTaskAsync, type TaskControls } from '../../utils/csv/task';
-import { sanitizeFileName } from '../../utils/logbook/fileName';
+import { sanitizeFileName } from '../../utils/fileName';
 import type { Pool, Property } from '../../utils/records/types';
+import { runTaskAsync, type TaskControls } from '../../utils/task';
+import type { DaySpan } from '../../utils/time/daySpan';
 import { addMonths, getLocalDay, getTakenInstant } from '../../utils/time/localTime';
-import type { DaySpan } from '../../utils/trends/span';
 import { selectPools } from '../records/selectors';
 import type { AppThunk } from '../types';
 import { readPoolMonths } from './readPoolMonths';

@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '../../utils/collections';
-import { pauseTask } from '../../utils/csv/task';
 import type { PoolRecords } from '../../utils/records/types';
+import { pauseTask } from '../../utils/task';
 import { readPoolRecords } from '../records/readThunks';
 import { selectPoolSummary } from '../records/selectors';
 import { isMonthInRange, type MonthRange } from '../storage/queries';

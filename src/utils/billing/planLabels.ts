@@ -4,6 +4,7 @@ import type { BillingStore } from '../platform/ports';
 import { formatCount } from '../text';
 import { formatDay, type TimeContext } from '../time/formatTime';
 import { getLocalDay } from '../time/localTime';
+import { getActiveEntitlement } from './plans';
 
 export const STORE_NAMES: Record<BillingStore, string> = { apple: 'the App Store', google: 'Google Play' };
 
@@ -26,12 +27,8 @@ export function describeEntitlement(entitlement: Entitlement | null, context: Ti
   }
   const day = getLocalDay({ at: entitlement.proUntil, utcOffsetMinutes: context.now.utcOffsetMinutes });
   const dayText = formatDay(day, context).replace(/^\D+$/, (word) => word.toLowerCase());
-  if (!isActive(entitlement, context.now.at)) {
+  if (!getActiveEntitlement(entitlement, context.now.at)) {
     return `Expired ${dayText}`;
   }
   return `${entitlement.willRenew ? 'Renews' : 'Ends'} ${dayText}`;
-}
-
-export function isActive(entitlement: Entitlement | null, nowMs: number): boolean {
-  return !!entitlement?.proUntil && Date.parse(entitlement.proUntil) > nowMs;
 }

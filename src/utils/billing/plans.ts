@@ -1,3 +1,5 @@
+import type { Entitlement } from '../api/types';
+
 export interface Plan {
   /** The same in both stores. The server's `billing/plans.py` must list it too. */
   productId: string;
@@ -18,4 +20,9 @@ export function findPlan(productId: string | null): Plan | undefined {
 
 export function hasLargerPlan(seatLimit: number): boolean {
   return PLANS.some((plan) => plan.seatCount > seatLimit);
+}
+
+/** Returns `entitlement` if its Pro period has not ended, and otherwise null. */
+export function getActiveEntitlement(entitlement: Entitlement | null, nowMs: number): Entitlement | null {
+  return entitlement?.proUntil && Date.parse(entitlement.proUntil) > nowMs ? entitlement : null;
 }

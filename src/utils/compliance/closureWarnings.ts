@@ -1,5 +1,6 @@
 import { getInlineLabel } from '../records/parameters';
 import type { Bound, ParameterId, Pool, PoolSummary, ReadingContent, UnitSystem } from '../records/types';
+import { isOutdoorPool } from '../targets/poolDefaults';
 import { getTargetStatus } from '../targets/targetStatus';
 import { capitalize } from '../text';
 import { formatLimit, formatValueWithUnit, getUnitLabel } from '../units/parameterUnits';
@@ -31,7 +32,7 @@ interface Measurement {
   bound: Bound | null;
 }
 
-interface Water {
+interface MeasuredWater {
   values: Partial<Record<ParameterId, Measurement>>;
   isDrainVisible: boolean | null;
 }
@@ -41,7 +42,7 @@ type LimitedParameterId = 'fc' | 'bromine' | 'ph' | 'tempF';
 /** A result below the kit's range counts as stabilized only where stabilizer is normally used. */
 export function isStabilized(pool: Pool, cya: Measurement | undefined): boolean {
   if (cya?.bound === 'below') {
-    return pool.kind === 'pool' && !pool.isIndoor;
+    return isOutdoorPool(pool);
   }
   return cya !== undefined && cya.value > 0;
 }
@@ -59,7 +60,7 @@ function createWarning(cause: ClosureCause, reason: string): ClosureWarning {
 function checkLimits(
   parameterId: LimitedParameterId,
   limits: { min: number | null; max: number | null },
-  water: Water,
+  water: MeasuredWater,
   units: UnitSystem,
 ): ClosureWarning | null {
   const measurement = water.values[parameterId];
@@ -69,22 +70,22 @@ function checkLimits(
   const range = { min: limits.min ?? -Infinity, max: limits.max ?? Infinity };
   const status = getTargetStatus({ parameterId, ...measurement, range, units });
   const valueText = formatValueWithUnit(parameterId, measurement.value, units, measurement.bound);
-  const describe = (relation: string, limit: number): string => {
+  const describeViolation = (relation: string, limit: number): string => {
     const limitText = `${formatLimit(parameterId, limit, units)} ${getUnitLabel(parameterId, units)}`.trim();
     const label = parameterId === 'ph' ? 'pH' : capitalize(getInlineLabel(parameterId));
     return `${label} is ${valueText}, ${relation} of ${limitText}.`;
   };
   if (status === 'low' && parameterId !== 'tempF') {
-    return createWarning(`${parameterId}Low`, describe('below the minimum', range.min));
+    return createWarning(`${parameterId}Low`, describeViolation('below the minimum', range.min));
   }
   return status === 'high'
-    ? createWarning(`${parameterId}High`, describe('above the maximum', range.max))
+    ? createWarning(`${parameterId}High`, describeViolation('above the maximum', range.max))
     : null;
 }
 
 function checkStabilizerRatio(
   ratioMax: number | null,
-  { values: { fc, cya } }: Water,
+  { values: { fc, cya } }: MeasuredWater,
 ): ClosureWarning | null {
   // These two bounds leave the true ratio unknown.
   if (ratioMax === null || !fc || !cya || cya.bound === 'below' || fc.bound === 'above') {
@@ -97,7 +98,7 @@ function checkStabilizerRatio(
     : null;
 }
 
-function checkSanitizer(pool: Pool, water: Water, units: UnitSystem): ClosureWarning | null {
+function checkSanitizer(pool: Pool, water: MeasuredWater, units: UnitSystem): ClosureWarning | null {
   const limits = pool.closureLimits;
   if (pool.sanitizer === 'bromine') {
     return checkLimits('bromine', { min: limits.bromineMin, max: limits.bromineMax }, water, units);
@@ -108,7 +109,7 @@ function checkSanitizer(pool: Pool, water: Water, units: UnitSystem): ClosureWar
   );
 }
 
-function checkWater(pool: Pool, water: Water, units: UnitSystem): ClosureWarning[] {
+function checkWater(pool: Pool, water: MeasuredWater, units: UnitSystem): ClosureWarning[] {
   const limits = pool.closureLimits;
   // A field that the form hides cannot be retested, so its warning could never be cleared.
   const isShown = (fieldId: Pool['fields'][number]): boolean => pool.fields.includes(fieldId);
@@ -142,7 +143,7 @@ export function getReadingClosureWarnings(
   summary: PoolSummary,
   units: UnitSystem,
 ): ClosureWarning[] {
-  const values: Water['values'] = { cya: summary.latestValues.cya };
+  const values: MeasuredWater['values'] = { cya: summary.latestValues.cya };
   for (const parameterId of ['fc', 'bromine', 'ph', 'tempF', 'cya', 'flowGpm'] as const) {
     const value = reading[parameterId];
     if (value !== null) {

@@ -1,3 +1,4 @@
+import { isOutdoorPool } from '../targets/poolDefaults';
 import { isStabilized } from './closureWarnings';
 import type {
   Incident,
@@ -34,7 +35,7 @@ export function getHold(kind: IncidentKind, hasStabilizer: boolean): Hold {
 
 /** An outdoor pool that was never tested for stabilizer is assumed to have some, which gives the longer hold. */
 export function mayContainStabilizer(pool: Pool, { latestValues: { cya } }: PoolSummary): boolean {
-  return cya ? isStabilized(pool, cya) : pool.kind === 'pool' && !pool.isIndoor;
+  return cya ? isStabilized(pool, cya) : isOutdoorPool(pool);
 }
 
 /** Returns null until the hold has started. */

@@ -1,7 +1,6 @@
 import { object, string } from 'yup';
 import { initialsSchema } from '../readings/initials';
-
-const MAX_NOTE_LENGTH = 500;
+import { MAX_NOTE_LENGTH } from '../readings/readingSchema';
 
 export interface PoolEventValues {
   /** Null stands for the moment of saving. */

@@ -1,4 +1,5 @@
 import type { ScheduledNotification } from '../platform/ports';
+import { getLastTestedMs } from '../pools/latestValues';
 import type { Pool, PoolSummary } from '../records/types';
 import { MINUTE_MS } from '../time/localTime';
 import { getHoldEndMs } from './contamination';
@@ -40,7 +41,7 @@ function createNotification(
 }
 
 export function isRetestPending(fireAtMs: number, summary: PoolSummary, nowMs: number): boolean {
-  const testedAtMs = summary.latestReading ? Date.parse(summary.latestReading.takenAt) : -Infinity;
+  const testedAtMs = getLastTestedMs(summary);
   return fireAtMs > nowMs && testedAtMs < fireAtMs - EARLY_RETEST_TOLERANCE_MS;
 }
 

@@ -1,3 +1,4 @@
+import { getLastTestedMs } from '../pools/latestValues';
 import { formatAge, formatClockTime, formatInlineDateTime, type TimeContext } from '../time/formatTime';
 import { getLocalDay } from '../time/localTime';
 import { getPoolCondition, type PoolState } from './poolCondition';
@@ -9,10 +10,6 @@ const MAX_ROW_COUNT = 5;
 export interface QueuedTest<State extends PoolState> {
   state: State;
   status: TestStatus;
-}
-
-function getTestedAtMs({ summary }: PoolState): number {
-  return summary.latestReading ? Date.parse(summary.latestReading.takenAt) : 0;
 }
 
 /** Due tests come first, then pools that need a retest, then the pools that have waited longest. */
@@ -34,7 +31,8 @@ export function buildTestQueue<State extends PoolState>(
     .map((test) => ({ ...test, priority: getPriority(test) }))
     .sort(
       (first, second) =>
-        first.priority - second.priority || getTestedAtMs(first.state) - getTestedAtMs(second.state),
+        first.priority - second.priority ||
+        getLastTestedMs(first.state.summary) - getLastTestedMs(second.state.summary),
     );
   const dueCount = queue.filter((test) => test.status.kind === 'due').length;
   const rowCount = Math.min(maxRowCount, Math.max(MIN_ROW_COUNT, dueCount));
@@ -45,7 +43,7 @@ export function buildTestQueue<State extends PoolState>(
 export function describeQueuedTest({ state, status }: QueuedTest<PoolState>, context: TimeContext): string {
   if (status.kind === 'unscheduled') {
     return state.summary.latestReading
-      ? `tested ${formatAge(context.now.at - getTestedAtMs(state))}`
+      ? `tested ${formatAge(context.now.at - getLastTestedMs(state.summary))}`
       : 'not tested yet';
   }
   const instant = { at: status.scheduledMs, utcOffsetMinutes: context.now.utcOffsetMinutes };

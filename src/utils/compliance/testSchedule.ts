@@ -1,6 +1,13 @@
-import type { Clock } from '../platform/ports';
+import { getLastTestedMs } from '../pools/latestValues';
 import type { Pool, PoolSummary } from '../records/types';
-import { addDays, getLocalDay, MINUTE_MS } from '../time/localTime';
+import {
+  addDays,
+  getEpochMs,
+  getLocalDay,
+  getZonedInstant,
+  MINUTE_MS,
+  type TimeZone,
+} from '../time/localTime';
 
 /** A reading this long before a scheduled time counts as that test. */
 const EARLY_TEST_TOLERANCE_MS = 30 * MINUTE_MS;
@@ -14,27 +21,15 @@ export const SCHEDULE_PRESETS = [
   { label: 'Every 2 hours', testTimes: ['08:00', '10:00', '12:00', '14:00', '16:00', '18:00', '20:00'] },
 ];
 
-type TimeZone = Pick<Clock, 'getUtcOffsetMinutes'>;
-
 /** Test times are wall-clock times in the device's zone. */
 export interface ScheduleClock {
   nowMs: number;
   zone: TimeZone;
 }
 
-export function getEpochMs(day: string, timeOfDay: string, zone: TimeZone): number {
-  const wallClockMs = Date.parse(`${day}T${timeOfDay}:00Z`);
-  // The offset depends on the instant, so the first estimate can be an hour off on a daylight-saving day.
-  const estimateMs = wallClockMs - zone.getUtcOffsetMinutes(wallClockMs) * MINUTE_MS;
-  return wallClockMs - zone.getUtcOffsetMinutes(estimateMs) * MINUTE_MS;
-}
-
 /** Returns the scheduled times from yesterday to `dayCount` days ahead, ascending. */
 function getScheduledTimes(pool: Pool, clock: ScheduleClock, dayCount: number): number[] {
-  const today = getLocalDay({
-    at: clock.nowMs,
-    utcOffsetMinutes: clock.zone.getUtcOffsetMinutes(clock.nowMs),
-  });
+  const today = getLocalDay(getZonedInstant(clock.nowMs, clock.zone));
   const days = Array.from({ length: dayCount + 2 }, (_, index) => addDays(today, index - 1));
   return days.flatMap((day) => pool.testTimes.map((timeOfDay) => getEpochMs(day, timeOfDay, clock.zone)));
 }
@@ -49,7 +44,7 @@ export function getOpenTestTimes(
   if (summary.activeClosure || pool.testTimes.length === 0) {
     return [];
   }
-  const testedAtMs = summary.latestReading ? Date.parse(summary.latestReading.takenAt) : -Infinity;
+  const testedAtMs = getLastTestedMs(summary);
   const createdAtMs = Date.parse(pool.createdAt);
   return getScheduledTimes(pool, clock, dayCount).filter((timeMs, index, times) => {
     const gapMs = timeMs - (times[index - 1] ?? -Infinity);

@@ -1,8 +1,8 @@
+import { formatFullDay } from '../time/formatTime';
 import { formatValueWithUnit } from '../units/parameterUnits';
 import { findColumn } from './assignColumns';
 import { quoteCell } from './cells';
 import { convertFromUnit } from './columnUnits';
-import { formatFullDay } from './formatSpan';
 import { getDateEvidence, getTemperatureEvidence } from './inferFormat';
 import { readDateCandidates } from './parseDate';
 import { readUnitlessTemperature } from './parseValue';

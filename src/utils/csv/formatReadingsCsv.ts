@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 import { describeAddition } from '../chemistry/formatAmount';
 import { CHECK_IDS, PARAMETER_IDS } from '../records/parameters';
 import type { Addition, ParameterId, Reading, UnitSystem } from '../records/types';
-import { getLocalTime, getTakenInstant } from '../time/localTime';
+import { visitInBatches, type Task } from '../task';
+import { getAddedInstant, getLocalTime, getTakenInstant } from '../time/localTime';
 import { roundTo } from '../units/numbers';
 import {
   BOUND_SYMBOLS,
@@ -12,7 +13,6 @@ import {
 } from '../units/parameterUnits';
 import { FIELD_LABELS } from './columnFields';
 import { formatMinutes } from './parseTime';
-import { visitInBatches, type Task } from './task';
 import { escapeFormula } from './textCells';
 
 export interface ExportedReading {
@@ -103,6 +103,6 @@ function formatCheckCell(isChecked: boolean | null): string {
 }
 
 function formatAddition(addition: Addition, units: UnitSystem): string {
-  const addedTime = getLocalTime({ at: addition.addedAt, utcOffsetMinutes: addition.utcOffsetMinutes });
+  const addedTime = getLocalTime(getAddedInstant(addition));
   return `${describeAddition(addition, units)} (${addedTime.replace('T', ' ')}, ${addition.initials})`;
 }

@@ -29,10 +29,10 @@ export function inferFormat(
     dateOrder:
       options.dateOrder ??
       readDateOrderHint(table.headers[dateIndex] ?? '') ??
-      settleChoice(countCells(table, dateIndex), getDateEvidence),
+      inferChoice(countCells(table, dateIndex), getDateEvidence),
     temperatureUnit:
       options.temperatureUnit ??
-      settleChoice(countCells(table, findColumn(assignments, 'tempF')), getTemperatureEvidence),
+      inferChoice(countCells(table, findColumn(assignments, 'tempF')), getTemperatureEvidence),
     decimalMark: inferDecimalMark(table, assignments),
   };
 }
@@ -49,25 +49,28 @@ function countCells(table: CsvTable, columnIndex: number): Map<string, number> {
  * Returns the choice that the cells agree on. If they disagree, the majority wins only when no cell has two
  * meanings: then a wrong choice can cause visible row errors, but never a wrong value.
  */
-function settleChoice<Choice extends string>(
+function inferChoice<Choice extends string>(
   cellCounts: Map<string, number>,
   getEvidence: (cell: string) => Evidence<Choice>,
 ): Choice | null {
-  const votes = new Map<Choice, number>();
+  const choiceCounts = new Map<Choice, number>();
   let hasAmbiguousCell = false;
   cellCounts.forEach((count, cell) => {
     const evidence = getEvidence(cell);
     if (evidence === 'both') {
       hasAmbiguousCell = true;
     } else if (evidence) {
-      votes.set(evidence, (votes.get(evidence) ?? 0) + count);
+      choiceCounts.set(evidence, (choiceCounts.get(evidence) ?? 0) + count);
     }
   });
-  const [leader, rival] = [...votes].sort((first, second) => second[1] - first[1]);
-  if (!leader || (rival && (hasAmbiguousCell || rival[1] === leader[1]))) {
+  const [mostFrequent, secondMostFrequent] = [...choiceCounts].sort((first, second) => second[1] - first[1]);
+  if (
+    !mostFrequent ||
+    (secondMostFrequent && (hasAmbiguousCell || secondMostFrequent[1] === mostFrequent[1]))
+  ) {
     return null;
   }
-  return leader[0];
+  return mostFrequent[0];
 }
 
 /** Reads the pattern in a column name such as "Date (DD/MM/YYYY)". */

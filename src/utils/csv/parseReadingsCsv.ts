@@ -1,5 +1,5 @@
-import { runTask, visitInBatches, type Task } from './task';
 import { PARAMETERS } from '../records/parameters';
+import { runTask, visitInBatches, type Task } from '../task';
 import { assignColumns, checkAssignments } from './assignColumns';
 import { checkFormat } from './checkFormat';
 import { getFieldParameter } from './columnFields';

@@ -1,7 +1,7 @@
 import { PARAMETERS } from '../records/parameters';
 import type { Bound, ParameterId } from '../records/types';
 import { parseNumber } from '../units/numbers';
-import { formatLimit, getUnitLabel } from '../units/parameterUnits';
+import { allowsThousands, formatPhysicalLimits, isWithinPhysicalLimits } from '../units/parseInput';
 import { CellError, isBlankMarker, normalizeCell, quoteCell } from './cells';
 import { COLUMN_UNITS, convertFromUnit, extractUnit, getUnitSystem, type UnitId } from './columnUnits';
 
@@ -52,8 +52,8 @@ export function parseValueCell(cell: string, format: ValueFormat): CellValue | n
     throw createTemperatureError(number, subject);
   }
   const value = convertFromUnit(parameterId, number, unit);
-  if (!isWithinLimits(parameterId, value)) {
-    throw new CellError(`${subject} is outside ${formatLimits(parameterId, unit)}.`);
+  if (!isWithinPhysicalLimits(parameterId, value)) {
+    throw new CellError(`${subject} is outside ${formatPhysicalLimits(parameterId, getUnitSystem(unit))}.`);
   }
   if (parameterId === 'batherCount' && !Number.isInteger(value)) {
     throw new CellError(`${subject} is not a whole number.`);
@@ -68,7 +68,7 @@ export function readUnitlessTemperature(cell: string): number | null {
 }
 
 export function isPossibleTemperature(degrees: number, unit: UnitId): boolean {
-  return isWithinLimits('tempF', convertFromUnit('tempF', degrees, unit));
+  return isWithinPhysicalLimits('tempF', convertFromUnit('tempF', degrees, unit));
 }
 
 function splitValue(text: string, parameterId: ParameterId): WrittenValue | null {
@@ -97,8 +97,7 @@ function parseDigits(
   { parameterId, decimalMark }: ValueFormat,
   subject: string,
 ): number | null {
-  const { precision, quantity } = PARAMETERS[parameterId];
-  const hasThousands = precision === 0 && quantity !== 'temperature';
+  const hasThousands = allowsThousands(parameterId);
   const separator = hasThousands ? SINGLE_GROUP.exec(digits)?.[1] : undefined;
   if (!separator) {
     return parseDecimal(digits, hasThousands);
@@ -126,17 +125,6 @@ function createTemperatureError(degrees: number, subject: string): CellError {
   if (isPossibleTemperature(degrees, 'fahrenheit') || isPossibleTemperature(degrees, 'celsius')) {
     return new CellError(`${subject} has no unit, and the file does not settle °F or °C.`, 'temperatureUnit');
   }
-  const limits = `${formatLimits('tempF', 'fahrenheit')} and ${formatLimits('tempF', 'celsius')}`;
+  const limits = `${formatPhysicalLimits('tempF', 'us')} and ${formatPhysicalLimits('tempF', 'metric')}`;
   return new CellError(`${subject} is outside both ${limits}.`);
-}
-
-function isWithinLimits(parameterId: ParameterId, value: number): boolean {
-  return value >= PARAMETERS[parameterId].min && value <= PARAMETERS[parameterId].max;
-}
-
-function formatLimits(parameterId: ParameterId, unit: UnitId | null): string {
-  const { min, max } = PARAMETERS[parameterId];
-  const units = getUnitSystem(unit);
-  const range = `${formatLimit(parameterId, min, units)} to ${formatLimit(parameterId, max, units)}`;
-  return `${range} ${getUnitLabel(parameterId, units)}`.trim();
 }

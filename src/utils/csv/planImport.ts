@@ -1,22 +1,25 @@
 import { v5 as createNameBasedId } from 'uuid';
-import type { Clock } from '../platform/ports';
 import { MAX_NOTE_LENGTH } from '../readings/readingSchema';
-import { FUTURE_TOLERANCE_MS } from '../readings/readingTime';
+import { FUTURE_TOLERANCE_MS, type ReadingTime } from '../readings/readingTime';
 import { EMPTY_PARAMETER_VALUES, PARAMETER_IDS } from '../records/parameters';
 import type { ParameterValues, Reading, ReadingContent } from '../records/types';
-import { getLocalDay, getLocalTime, getTakenInstant, MINUTE_MS } from '../time/localTime';
+import { scaleProgress, visitInBatches, type Task } from '../task';
+import {
+  getLocalDay,
+  getLocalTime,
+  getTakenInstant,
+  getWallClockOffsetMinutes,
+  MINUTE_MS,
+  type TimeZone,
+} from '../time/localTime';
 import { roundTo } from '../units/numbers';
-import { scaleProgress, visitInBatches, type Task } from './task';
 import type { CsvError, CsvRow } from './types';
 
-type ReadingTime = Pick<ReadingContent, 'takenAt' | 'utcOffsetMinutes'>;
-
-export interface ImportTarget {
+export interface ImportTarget extends TimeZone {
   poolId: string;
   /** All readings of the pool, including deleted ones. */
   readings: Reading[];
   nowMs: number;
-  getUtcOffsetMinutes: Clock['getUtcOffsetMinutes'];
 }
 
 export interface PlannedReading extends ReadingTime {
@@ -125,13 +128,12 @@ function incrementCount(counts: Map<string, number>, key: string): number {
 }
 
 /** Returns null if the row is in the future. A row without an offset was measured in the device's zone. */
-function resolveTime(row: CsvRow, { nowMs, getUtcOffsetMinutes }: ImportTarget): ReadingTime | null {
+function resolveTime(row: CsvRow, target: ImportTarget): ReadingTime | null {
+  const { nowMs } = target;
   const wallClockMs = Date.parse(`${row.localTime}:00Z`) + row.seconds * 1000;
-  // The second call corrects the first when the offset changes between the two instants.
-  const writtenOffsetMinutes =
-    row.utcOffsetMinutes ?? getUtcOffsetMinutes(wallClockMs - getUtcOffsetMinutes(wallClockMs) * MINUTE_MS);
+  const writtenOffsetMinutes = row.utcOffsetMinutes ?? getWallClockOffsetMinutes(wallClockMs, target);
   const writtenMs = wallClockMs - writtenOffsetMinutes * MINUTE_MS;
-  const utcOffsetMinutes = row.isUtc ? getUtcOffsetMinutes(writtenMs) : writtenOffsetMinutes;
+  const utcOffsetMinutes = row.isUtc ? target.getUtcOffsetMinutes(writtenMs) : writtenOffsetMinutes;
   // A row dated today without a time is valid in the morning too, although its default time is noon.
   const isLaterToday =
     !row.hasTime &&

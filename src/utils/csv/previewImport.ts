@@ -1,9 +1,9 @@
+import { scaleProgress, type Task } from '../task';
+import type { DaySpan } from '../time/daySpan';
 import { getLocalDay, getTakenInstant } from '../time/localTime';
-import type { DaySpan } from '../trends/span';
 import { parseTable } from './parseReadingsCsv';
 import { planImport, type ImportPlan, type ImportTarget, type PlannedReading } from './planImport';
 import { countFillableDates } from './readingRecords';
-import { scaleProgress, type Task } from './task';
 import type { ColumnAssignment, CsvError, CsvOptions, CsvTable, Question } from './types';
 
 export interface PreviewOptions extends CsvOptions {

@@ -4,7 +4,8 @@ import { affectsPh } from '../chemistry/equilibrium';
 import { describeAddition, formatAmount } from '../chemistry/formatAmount';
 import { type ProductFamily, PRODUCTS } from '../chemistry/products';
 import type { Addition, ParameterId, ProductId, UnitSystem } from '../records/types';
-import { formatInlineDateTime, type TimeContext } from '../time/formatTime';
+import { formatEpochTime, formatInlineDateTime, type TimeContext } from '../time/formatTime';
+import { getAddedInstant } from '../time/localTime';
 import { formatNumber } from '../units/numbers';
 import { formatLimit } from '../units/parameterUnits';
 import { formatVolume } from '../units/volume';
@@ -118,13 +119,6 @@ export function describeLargeDose(ceilingMultiple: number, { pool, units }: Dosi
   return `The whole change takes ${multiple} times the usual limit for one addition. Check the test result, and that the volume is ${formatVolume(pool.volumeGallons, units)}.`;
 }
 
-export function formatEpochTime(epochMs: number, timeContext: TimeContext): string {
-  return formatInlineDateTime(
-    { at: epochMs, utcOffsetMinutes: timeContext.now.utcOffsetMinutes },
-    timeContext,
-  );
-}
-
 /** Returns "26 fl oz muriatic acid went in today, 9:41 AM." */
 export function describeWaitCause({ addition }: Wait, units: UnitSystem, timeContext: TimeContext): string {
   return `${describeAddition(addition, units)} went in ${formatAdditionTime(addition, timeContext)}.`;
@@ -153,11 +147,8 @@ export function describeDilution({ cycleCount }: Dilution, { pool }: DosingConte
     : warning;
 }
 
-export function formatAdditionTime(
-  { addedAt, utcOffsetMinutes }: Addition,
-  timeContext: TimeContext,
-): string {
-  return formatInlineDateTime({ at: addedAt, utcOffsetMinutes }, timeContext);
+export function formatAdditionTime(addition: Addition, timeContext: TimeContext): string {
+  return formatInlineDateTime(getAddedInstant(addition), timeContext);
 }
 
 /** Returns "Estimate: pH 7.5, alkalinity 95" for a product that moves pH, if the model could predict it. */

@@ -1,5 +1,6 @@
 import { type Direction, PRODUCTS } from '../chemistry/products';
 import type { ParameterId, ProductId } from '../records/types';
+import { isOutdoorPool } from '../targets/poolDefaults';
 import type { DosingContext, Purpose } from './types';
 
 interface PurposeDefinition {
@@ -52,8 +53,8 @@ export function addsStabilizer(productId: ProductId): boolean {
 }
 
 /** Stabilizer only protects chlorine from sunlight, and slows disinfection. */
-export function allowsStabilizer({ kind, isIndoor, sanitizer }: DosingContext['pool']): boolean {
-  return kind === 'pool' && !isIndoor && sanitizer === 'chlorine';
+export function allowsStabilizer(pool: DosingContext['pool']): boolean {
+  return isOutdoorPool(pool) && pool.sanitizer === 'chlorine';
 }
 
 /** False for a product that a plan never suggests for `pool`. */
@@ -62,4 +63,9 @@ export function isSuitableProduct(pool: DosingContext['pool'], productId: Produc
     return allowsStabilizer(pool);
   }
   return pool.sanitizer === 'chlorine' || PRODUCTS[productId].parameterId !== 'fc';
+}
+
+/** Returns the product that a form for any addition starts with. */
+export function getInitialProduct({ sanitizer }: DosingContext['pool']): ProductId {
+  return sanitizer === 'chlorine' ? 'liquidChlorine' : 'muriaticAcid';
 }

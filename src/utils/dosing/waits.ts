@@ -1,6 +1,6 @@
 import { type ProductFamily, PRODUCTS } from '../chemistry/products';
 import type { Addition, ParameterId, PoolKind, ProductId } from '../records/types';
-import { DAY_MS, getLocalMonth, HOUR_MS, MINUTE_MS } from '../time/localTime';
+import { getCoveringMonths, HOUR_MS, MINUTE_MS } from '../time/localTime';
 import type { DosingContext, Measurements } from './types';
 import { isAddedAfter } from './waterEstimate';
 
@@ -88,8 +88,5 @@ export function getAdditionMonths(
   nowMs: number,
 ): { fromMonth: string; toMonth: string } {
   const oldestMs = Math.min(nowMs, ...Object.values(measurements).map(({ takenAt }) => Date.parse(takenAt)));
-  return {
-    fromMonth: getLocalMonth({ at: oldestMs - MAX_WAIT_MS - DAY_MS, utcOffsetMinutes: 0 }),
-    toMonth: getLocalMonth({ at: nowMs + DAY_MS, utcOffsetMinutes: 0 }),
-  };
+  return getCoveringMonths(oldestMs - MAX_WAIT_MS, nowMs);
 }

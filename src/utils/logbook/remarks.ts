@@ -1,18 +1,17 @@
-import moment from 'moment';
 import { describeAddition } from '../chemistry/formatAmount';
 import { INCIDENT_LABELS, isHoldComplete } from '../compliance/contamination';
 import type { DisplayOptions } from '../readings/readingChanges';
 import { describeEdits } from '../readings/readingHistory';
 import { isEnteredLate } from '../readings/readingTime';
 import type { Addition, Closure, Incident, Reading, UnitSystem } from '../records/types';
-import { formatClockTime, formatDuration } from '../time/formatTime';
+import { formatClockTime, formatDuration, formatShortDay } from '../time/formatTime';
 import { getLocalDay, type ZonedInstant } from '../time/localTime';
 import { formatLimit } from '../units/parameterUnits';
 import type { Remark } from './types';
 
 /** Returns "Mar 8, 9:40 AM". A printed log outlives words such as "today". */
 function formatTimestamp(instant: ZonedInstant, { uses24HourClock }: DisplayOptions): string {
-  return `${moment.utc(getLocalDay(instant)).format('MMM D')}, ${formatClockTime(instant, uses24HourClock)}`;
+  return `${formatShortDay(getLocalDay(instant))}, ${formatClockTime(instant, uses24HourClock)}`;
 }
 
 function listNoteRemarks(note: string): Remark[] {

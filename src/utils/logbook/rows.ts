@@ -2,7 +2,13 @@ import { compareStrings } from '../collections';
 import type { DisplayOptions } from '../readings/readingChanges';
 import type { Addition, Closure, Incident, PoolRecords, Reading } from '../records/types';
 import { formatTimeOfDay } from '../time/formatTime';
-import { getLocalDay, getLocalTime, getTakenInstant, type ZonedInstant } from '../time/localTime';
+import {
+  getAddedInstant,
+  getLocalDay,
+  getLocalTime,
+  getTakenInstant,
+  type ZonedInstant,
+} from '../time/localTime';
 import type { ColumnFormatter } from './columns';
 import {
   createAdditionRemark,
@@ -19,10 +25,6 @@ interface Entry extends Omit<LogbookRow, 'time'> {
 }
 
 const EVENT_DEFAULTS = { cells: [], reading: null };
-
-function getAddedInstant({ addedAt, utcOffsetMinutes }: Addition): Entry['instant'] {
-  return { at: addedAt, utcOffsetMinutes };
-}
 
 export function getClosedInstant({ closedAt, utcOffsetMinutes }: Closure): Entry['instant'] {
   return { at: closedAt, utcOffsetMinutes };

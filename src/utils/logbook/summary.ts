@@ -1,6 +1,6 @@
 import moment from 'moment';
-import { formatCount } from '../text';
-import { formatShare } from '../trends/share';
+import { formatCount, formatShare } from '../text';
+import { formatShortDay } from '../time/formatTime';
 import type { DayStatus, PoolMonth } from './types';
 
 export const NO_READINGS_TEXT = 'No readings recorded';
@@ -27,7 +27,7 @@ function describePartialMonth({ days }: PoolMonth): string | null {
   if (!first || !last || countedDays.length === days.length) {
     return null;
   }
-  const start = moment.utc(first.day).format('MMM D');
+  const start = formatShortDay(first.day);
   return first === last ? start : `${start}–${moment.utc(last.day).date()}`;
 }
 

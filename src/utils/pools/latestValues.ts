@@ -21,3 +21,8 @@ export function getKeyValues(pool: Pool, { latestReading, latestValues }: PoolSu
       return { parameterId, latest, earlierDay: day === latestDay ? null : day };
     });
 }
+
+/** Returns the time of the pool's latest reading, or 0 if it has none. */
+export function getLastTestedMs({ latestReading }: PoolSummary): number {
+  return latestReading ? Date.parse(latestReading.takenAt) : 0;
+}

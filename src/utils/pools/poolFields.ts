@@ -7,7 +7,7 @@ import {
 } from '../records/parameters';
 import type { FieldId, ParameterId, Pool, Sanitizer } from '../records/types';
 
-const FIELD_IDS: FieldId[] = [...PARAMETER_IDS, ...CHECK_IDS];
+export const FIELD_IDS: FieldId[] = [...PARAMETER_IDS, ...CHECK_IDS];
 
 const SANITIZER_FIELDS: Record<Sanitizer, FieldId[]> = {
   chlorine: ['fc', 'cc', 'cya'],

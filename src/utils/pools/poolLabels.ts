@@ -15,3 +15,8 @@ export const SANITIZER_LABELS: Record<Sanitizer, string> = { chlorine: 'Chlorine
 export function describePool(pool: Pick<Pool, 'volumeGallons' | 'surface'>, units: UnitSystem): string {
   return `${formatVolume(pool.volumeGallons, units)} · ${SURFACE_LABELS[pool.surface]}`;
 }
+
+/** Returns "Main pool · 20,000 gal". */
+export function formatNameAndVolume(pool: Pick<Pool, 'name' | 'volumeGallons'>, units: UnitSystem): string {
+  return `${pool.name} · ${formatVolume(pool.volumeGallons, units)}`;
+}

@@ -5,7 +5,7 @@ import type { Bounds, ParameterId } from '../records/types';
 import { capitalize, formatList } from '../text';
 import { formatNumber } from '../units/numbers';
 
-export type BoundedWater = Water & { bounds: Bounds };
+export type LsiInput = Water & { bounds: Bounds };
 
 export interface LsiSummary {
   band: LsiBand | null;
@@ -23,7 +23,7 @@ export interface LsiSummary {
 
 const LSI_INPUTS: ParameterId[] = ['ph', 'tempF', 'ta', 'ch', 'cya', 'tds', 'salt'];
 
-function summarizeValue(water: BoundedWater, value: number, band: LsiBand, result: LsiResult): LsiSummary {
+function summarizeValue(water: LsiInput, value: number, band: LsiBand, result: LsiResult): LsiSummary {
   const boundedLabels = LSI_INPUTS.filter((id) => water.bounds[id]).map(getInlineLabel);
   const isTdsAssumed = result.assumedInputs.includes('tds');
   const tdsText = formatNumber(getTotalDissolvedSolids(water), { maxDecimals: 0, hasGrouping: true });
@@ -58,7 +58,7 @@ function summarizeTooLowInput(parameterId: ParameterId): LsiSummary {
 }
 
 /** Returns the saturation index of `water` as display text, with its assumptions or the reason for none. */
-export function summarizeLsi(water: BoundedWater): LsiSummary {
+export function summarizeLsi(water: LsiInput): LsiSummary {
   const result = calculateLsi(water);
   if (result.tooLowInput) {
     return summarizeTooLowInput(result.tooLowInput);

@@ -1,7 +1,6 @@
-import moment from 'moment';
 import { CHECK_IDS, CHECK_LABELS, PARAMETER_IDS, PARAMETERS } from '../records/parameters';
 import type { ParameterId, ReadingContent, UnitSystem } from '../records/types';
-import { formatClockTime } from '../time/formatTime';
+import { formatClockTime, formatFullDay } from '../time/formatTime';
 import { getLocalDay, getTakenInstant } from '../time/localTime';
 import { formatValueWithUnit } from '../units/parameterUnits';
 
@@ -38,7 +37,7 @@ function formatParameter(
 
 function formatTakenAt(content: ReadingContent, { uses24HourClock }: DisplayOptions): string {
   const instant = getTakenInstant(content);
-  return `${moment.utc(getLocalDay(instant)).format('MMM D, YYYY')}, ${formatClockTime(instant, uses24HourClock)}`;
+  return `${formatFullDay(getLocalDay(instant))}, ${formatClockTime(instant, uses24HourClock)}`;
 }
 
 const COMPARED_FIELDS: ComparedField[] = [

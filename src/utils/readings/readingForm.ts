@@ -1,4 +1,5 @@
-import { CHECK_IDS, EMPTY_PARAMETER_VALUES, PARAMETER_IDS } from '../records/parameters';
+import { FIELD_IDS } from '../pools/poolFields';
+import { EMPTY_PARAMETER_VALUES, PARAMETER_IDS } from '../records/parameters';
 import type {
   Bounds,
   CheckId,
@@ -18,8 +19,7 @@ import {
   type ParsedReadingInput,
   parseReadingInput,
 } from './readingInput';
-
-export type ReadingTime = Pick<ReadingContent, 'takenAt' | 'utcOffsetMinutes'>;
+import type { ReadingTime } from './readingTime';
 
 /** Each parameter holds its text as typed, in the display unit. */
 export interface ReadingFormValues extends Record<ParameterId, string>, Record<CheckId, boolean | null> {
@@ -63,7 +63,7 @@ export function getInitialReadingValues(
 
 /** Returns the pool's fields, and any other field that `original` has a value for, in display order. */
 export function getFormFields(pool: Pick<Pool, 'fields'>, original: Reading | null): FieldId[] {
-  return [...PARAMETER_IDS, ...CHECK_IDS].filter(
+  return FIELD_IDS.filter(
     (fieldId) => pool.fields.includes(fieldId) || (original !== null && original[fieldId] !== null),
   );
 }
@@ -133,7 +133,7 @@ export function buildReadingContent(
 }
 
 export function isReadingUnchanged(original: ReadingContent, content: ReadingContent): boolean {
-  const keys = [...PARAMETER_IDS, ...CHECK_IDS, 'takenAt', 'utcOffsetMinutes', 'initials', 'note'] as const;
+  const keys = [...FIELD_IDS, 'takenAt', 'utcOffsetMinutes', 'initials', 'note'] as const;
   return (
     keys.every((key) => original[key] === content[key]) &&
     PARAMETER_IDS.every((parameterId) => original.bounds[parameterId] === content.bounds[parameterId])

@@ -1,6 +1,5 @@
-import moment from 'moment';
 import type { Reading, ReadingVersion, UnitSystem } from '../records/types';
-import { formatInlineDateTime, type TimeContext } from '../time/formatTime';
+import { formatInlineDateTime, formatShortDay, type TimeContext } from '../time/formatTime';
 import { getLocalDay, type ZonedInstant } from '../time/localTime';
 import { type DisplayOptions, type FieldChange, getFieldChanges } from './readingChanges';
 
@@ -67,7 +66,7 @@ export function formatAuthorSuffix({ initials, version }: HistoryEvent): string 
 }
 
 function describeEvent(event: HistoryEvent): string {
-  const day = moment.utc(getLocalDay(event.instant)).format('MMM D');
+  const day = formatShortDay(getLocalDay(event.instant));
   const heading = `${HISTORY_EVENT_LABELS[event.kind]} ${day}${formatAuthorSuffix(event)}`;
   const isKept = event.kind !== 'lostConflict';
   const details = event.changes.map(({ label, before, after }) =>

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { Reading } from '../records/types';
 import { getLocalDay, getTakenInstant } from '../time/localTime';
 
@@ -7,13 +8,7 @@ export type ReadingListItem =
 
 /** Returns `readings` (oldest first) as list items, newest first, with a heading before each day. */
 export function buildReadingListItems(readings: Reading[]): ReadingListItem[] {
-  const readingsByDay = new Map<string, Reading[]>();
-  for (const reading of [...readings].reverse()) {
-    const day = getLocalDay(getTakenInstant(reading));
-    const dayReadings = readingsByDay.get(day) ?? [];
-    dayReadings.push(reading);
-    readingsByDay.set(day, dayReadings);
-  }
+  const readingsByDay = groupBy([...readings].reverse(), (reading) => getLocalDay(getTakenInstant(reading)));
   return [...readingsByDay].flatMap(([day, dayReadings]): ReadingListItem[] => [
     { type: 'day', key: day, day },
     ...dayReadings.map((reading, index) => ({

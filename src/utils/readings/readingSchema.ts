@@ -2,13 +2,8 @@ import { type AnyObjectSchema, mixed, object, string } from 'yup';
 import { PARAMETER_IDS } from '../records/parameters';
 import type { ParameterId } from '../records/types';
 import { initialsSchema } from './initials';
-import {
-  parseReadingField,
-  type ReadingFormContext,
-  type ReadingFormValues,
-  type ReadingTime,
-} from './readingForm';
-import { FUTURE_TOLERANCE_MS } from './readingTime';
+import { parseReadingField, type ReadingFormContext, type ReadingFormValues } from './readingForm';
+import { FUTURE_TOLERANCE_MS, type ReadingTime } from './readingTime';
 
 export const MAX_NOTE_LENGTH = 500;
 

@@ -1,5 +1,7 @@
-import type { Reading } from '../records/types';
+import type { Reading, ReadingContent } from '../records/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/localTime';
+
+export type ReadingTime = Pick<ReadingContent, 'takenAt' | 'utcOffsetMinutes'>;
 
 /** How far `takenAt` may be ahead of the server's clock. */
 export const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;

@@ -69,3 +69,8 @@ export function getDefaultFields(sanitizer: Sanitizer): FieldId[] {
     ? ['bromine', 'ph', 'tempF', 'ta', 'ch', 'tds', 'flowGpm', 'filterPsi']
     : ['fc', 'ph', 'cc', 'tempF', 'ta', 'ch', 'cya', 'tds', 'flowGpm', 'filterPsi'];
 }
+
+/** False for a spa and for an indoor pool, in which stabilizer is not normally used. */
+export function isOutdoorPool({ kind, isIndoor }: Pick<Pool, 'kind' | 'isIndoor'>): boolean {
+  return kind === 'pool' && !isIndoor;
+}

@@ -28,6 +28,16 @@ export function formatClockTime(instant: ZonedInstant, uses24HourClock: boolean)
   return formatTimeOfDay(getLocalTime(instant).slice(11), uses24HourClock);
 }
 
+/** Formats `YYYY-MM-DD` as "Mar 8". */
+export function formatShortDay(day: string): string {
+  return moment.utc(day).format('MMM D');
+}
+
+/** Formats `YYYY-MM-DD` as "Mar 8, 2027". */
+export function formatFullDay(day: string): string {
+  return moment.utc(day).format('MMM D, YYYY');
+}
+
 /** Formats `YYYY-MM-DD` as "Today", "Yesterday", "Tomorrow", "Mar 8" or, in another year, "Mar 8, 2026". */
 export function formatDay(day: string, { now }: TimeContext): string {
   const today = getLocalDay(now);
@@ -37,7 +47,7 @@ export function formatDay(day: string, { now }: TimeContext): string {
     [addDays(today, 1)]: 'Tomorrow',
   };
   const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
-  return relativeNames[day] ?? moment.utc(day).format(isCurrentYear ? 'MMM D' : 'MMM D, YYYY');
+  return relativeNames[day] ?? (isCurrentYear ? formatShortDay(day) : formatFullDay(day));
 }
 
 /** Returns "Today, 9:40 AM". */
@@ -83,4 +93,12 @@ export function formatDuration(durationMinutes: number): string {
     return minuteText;
   }
   return minutes === 0 ? hourText : `${hourText} ${minuteText}`;
+}
+
+/** Like `formatInlineDateTime`, in the viewer's current UTC offset. */
+export function formatEpochTime(epochMs: number, timeContext: TimeContext): string {
+  return formatInlineDateTime(
+    { at: epochMs, utcOffsetMinutes: timeContext.now.utcOffsetMinutes },
+    timeContext,
+  );
 }

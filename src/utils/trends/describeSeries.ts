@@ -1,6 +1,5 @@
-import { formatCount } from '../text';
+import { formatCount, formatShare } from '../text';
 import { formatPoint, type TrendSeries } from './series';
-import { formatShare } from './share';
 
 /** Returns "86% on target · 14 readings". Readings whose status is unknown are not part of the share. */
 export function describeSeriesShare({ points, onTargetCount, outOfTargetCount }: TrendSeries): string {
@@ -14,14 +13,14 @@ export function describeSeriesShare({ points, onTargetCount, outOfTargetCount }:
 /** Returns what a screen reader says in place of the chart. `series` has at least one point. */
 export function describeChart(series: TrendSeries): string {
   const { metric, points, outOfTargetCount } = series;
-  const withUnit = (text: string) => `${text} ${metric.unitLabel}`.trim();
+  const appendUnit = (text: string) => `${text} ${metric.unitLabel}`.trim();
   const lowest = points.reduce((result, point) => (point.value < result.value ? point : result));
   const highest = points.reduce((result, point) => (point.value > result.value ? point : result));
-  const range = withUnit(`${formatPoint(lowest, metric)} to ${formatPoint(highest, metric)}`);
+  const range = appendUnit(`${formatPoint(lowest, metric)} to ${formatPoint(highest, metric)}`);
   const sentences = [`${metric.label} chart`, `${formatCount(points.length, 'reading')} from ${range}`];
   if (metric.band) {
     sentences.push(
-      `Target ${withUnit(`${metric.band.min} to ${metric.band.max}`)}`,
+      `Target ${appendUnit(`${metric.band.min} to ${metric.band.max}`)}`,
       `${outOfTargetCount} out of target`,
     );
   }

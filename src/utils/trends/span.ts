@@ -1,20 +1,11 @@
 import moment from 'moment';
-import { addDays, DAY_MS, MINUTE_MS } from '../time/localTime';
+import type { DaySpan } from '../time/daySpan';
+import { DAY_MS, MINUTE_MS } from '../time/localTime';
 import type { Interval } from './metrics';
-
-/** Local days as `YYYY-MM-DD`. Both ends are included. */
-export interface DaySpan {
-  fromDay: string;
-  toDay: string;
-}
 
 export interface TimeTick {
   x: number;
   label: string;
-}
-
-export function getRecentSpan(today: string, dayCount: number): DaySpan {
-  return { fromDay: addDays(today, 1 - dayCount), toDay: today };
 }
 
 /** Positions on a time axis are wall-clock times at the pool, so every member sees the same chart. */

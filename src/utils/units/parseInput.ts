@@ -16,17 +16,34 @@ const PARSE_ERRORS = {
   ambiguous: 'Leave out the point in thousands',
 };
 
+/** True for a parameter whose values are whole numbers, so that "1,000" means one thousand. */
+export function allowsThousands(parameterId: ParameterId): boolean {
+  const { precision, quantity } = PARAMETERS[parameterId];
+  return precision === 0 && quantity !== 'temperature';
+}
+
+/** `value` is in the stored unit. */
+export function isWithinPhysicalLimits(parameterId: ParameterId, value: number): boolean {
+  const { min, max } = PARAMETERS[parameterId];
+  return value >= min && value <= max;
+}
+
+/** Returns "0 to 50 °C". */
+export function formatPhysicalLimits(parameterId: ParameterId, units: UnitSystem): string {
+  const { min, max } = PARAMETERS[parameterId];
+  const range = `${formatLimit(parameterId, min, units)} to ${formatLimit(parameterId, max, units)}`;
+  return `${range} ${getUnitLabel(parameterId, units)}`.trim();
+}
+
 /** Parses a value typed in the display unit, and checks the parameter's physical limits. */
 export function parseParameterInput(parameterId: ParameterId, text: string, units: UnitSystem): ParsedInput {
-  const { min, max, precision, quantity } = PARAMETERS[parameterId];
-  const parsed = parseNumber(text, { hasThousands: precision === 0 && quantity !== 'temperature' });
+  const parsed = parseNumber(text, { hasThousands: allowsThousands(parameterId) });
   if (parsed.kind !== 'number') {
     return { value: null, error: PARSE_ERRORS[parsed.kind] };
   }
   const value = convertToStoredValue(parameterId, parsed.value, units);
-  if (value < min || value > max) {
-    const range = `${formatLimit(parameterId, min, units)} to ${formatLimit(parameterId, max, units)}`;
-    return { value: null, error: `Enter ${range} ${getUnitLabel(parameterId, units)}`.trim() };
+  if (!isWithinPhysicalLimits(parameterId, value)) {
+    return { value: null, error: `Enter ${formatPhysicalLimits(parameterId, units)}` };
   }
   if (parameterId === 'batherCount' && !Number.isInteger(value)) {
     return { value: null, error: 'Enter a whole number' };

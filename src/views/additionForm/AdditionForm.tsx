@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
 import { InitialsField } from '../../components/InitialsField';
 import { AmountField } from '../../components/dosing/AmountField';
 import { ProductSelect } from '../../components/dosing/ProductSelect';
 import { StrengthField } from '../../components/dosing/StrengthField';
 import { ListGroup } from '../../components/ListGroup';
-import { SaveFailedNotice } from '../../components/SaveFailedNotice';
+import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { FieldError } from '../../components/TextField';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { PRODUCT_IDS, PRODUCTS } from '../../utils/chemistry/products';
 import { describeEffect } from '../../utils/dosing/additionForm';
-import { formatVolume } from '../../utils/units/volume';
+import { formatNameAndVolume } from '../../utils/pools/poolLabels';
 import { DeleteAdditionButton } from './DeleteAdditionButton';
 import { type AdditionFormSubject, useAdditionForm } from './useAdditionForm';
 
@@ -27,17 +26,8 @@ export function AdditionForm({ title, ...subject }: AdditionFormSubject & { titl
     <Screen
       kind="form"
       title={title}
-      subtitle={`${pool.name} · ${formatVolume(pool.volumeGallons, units)}`}
-      footer={
-        <>
-          {form.hasSaveFailed && <SaveFailedNotice />}
-          <Button
-            label={addition ? 'Save changes' : 'Log as added'}
-            isLoading={form.isSaving}
-            onPress={() => void form.submit()}
-          />
-        </>
-      }
+      subtitle={formatNameAndVolume(pool, units)}
+      footer={<SaveFooter label={addition ? 'Save changes' : 'Log as added'} form={form} />}
     >
       <ListGroup>
         <ProductSelect

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/TextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useToast } from '../../hooks/useToast';
 import { deleteAddition } from '../../store/records/eventThunks';
 import { describeAddition } from '../../utils/chemistry/formatAmount';
@@ -20,22 +19,20 @@ export function DeleteAdditionButton({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const showToast = useToast();
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const deletion = useConfirmedAction(
+    {
       title: 'Delete this addition?',
       message: `${describeAddition(addition, units)} leaves the logbook, and doses no longer count it.`,
       confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await dispatch(deleteAddition(addition));
       showToast('Addition deleted');
       navigation.goBack();
-    }
-  });
+    },
+  );
 
   return (
     <>

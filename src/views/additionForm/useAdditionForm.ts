@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useCorrectedClock } from '../../hooks/useCorrectedClock';
 import { usePlatform } from '../../hooks/usePlatform';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { useCorrectedClock } from '../../hooks/useTimeContext';
 import { useToast } from '../../hooks/useToast';
 import { selectInitials, selectProductStrengths } from '../../store/preferences/selectors';
 import { productStrengthChanged } from '../../store/preferences/slice';
@@ -19,7 +19,7 @@ import {
   parseAdditionForm,
 } from '../../utils/dosing/additionForm';
 import { EMPTY_AMOUNT_INPUT, formatStrengthInput } from '../../utils/dosing/amountInput';
-import { getStrength } from '../../utils/dosing/purposes';
+import { getInitialProduct, getStrength } from '../../utils/dosing/purposes';
 import type { Addition, ProductId, Reading } from '../../utils/records/types';
 
 export interface AdditionFormSubject {
@@ -36,7 +36,7 @@ interface AdditionFormState extends ParsedAdditionForm {
   isSubmitted: boolean;
   isSaving: boolean;
   hasSaveFailed: boolean;
-  submit: () => Promise<void>;
+  submit: () => void;
 }
 
 export function useAdditionForm({
@@ -48,7 +48,7 @@ export function useAdditionForm({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const readClock = useCorrectedClock();
+  const getNow = useCorrectedClock();
   const { clock } = usePlatform();
   const initials = useAppSelector(selectInitials);
   const strengths = useAppSelector((state) => selectProductStrengths(state, pool.id));
@@ -65,7 +65,7 @@ export function useAdditionForm({
     initialValues: addition
       ? getAdditionFormValues(addition, units)
       : {
-          ...getProductValues(pool.sanitizer === 'chlorine' ? 'liquidChlorine' : 'muriaticAcid'),
+          ...getProductValues(getInitialProduct(pool)),
           addedAtMs: null,
           initials,
         },
@@ -76,14 +76,14 @@ export function useAdditionForm({
     },
   });
   const { values } = formik;
-  const parsed = parseAdditionForm(values, { reading, addition, units, nowMs: readClock().at });
+  const parsed = parseAdditionForm(values, { reading, addition, units, nowMs: getNow().at });
 
   async function save(): Promise<void> {
     const { dose } = parsed;
     if (!dose) {
       throw new Error('The addition form was submitted without a valid amount and strength.');
     }
-    const at = values.addedAtMs ?? readClock().at;
+    const at = values.addedAtMs ?? getNow().at;
     const isTimeKept = addition && at === Date.parse(addition.addedAt);
     const utcOffsetMinutes = isTimeKept ? addition.utcOffsetMinutes : clock.getUtcOffsetMinutes(at);
     const fields = getAdditionFields(dose, { at, utcOffsetMinutes }, values.initials);
@@ -129,6 +129,6 @@ export function useAdditionForm({
     isSubmitted,
     isSaving,
     hasSaveFailed,
-    submit: confirmAndSubmit,
+    submit: () => void confirmAndSubmit(),
   };
 }

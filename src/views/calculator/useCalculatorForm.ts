@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useCorrectedClock, useTimeContext } from '../../hooks/useTimeContext';
+import { useCorrectedClock } from '../../hooks/useCorrectedClock';
+import { useTimeContext } from '../../hooks/useTimeContext';
 import { affectsPh } from '../../utils/chemistry/equilibrium';
 import type { Direction } from '../../utils/chemistry/products';
 import {
@@ -96,7 +97,7 @@ function useTypedInputs(waterId: string): [TypedInputs, (inputs: TypedInputs) =>
 
 export function useCalculatorForm(water: CalculatorWater): CalculatorForm {
   const timeContext = useTimeContext();
-  const readClock = useCorrectedClock();
+  const getNow = useCorrectedClock();
   const selection = useSelection(water.context);
   const [inputs, setInputs] = useTypedInputs(water.waterId);
   const [fillWater, setFillWater] = useState(EMPTY_FILL_WATER_INPUT);
@@ -128,7 +129,7 @@ export function useCalculatorForm(water: CalculatorWater): CalculatorForm {
     balanceParameterIds,
     getField,
     setValueText: (id, text) =>
-      setInputs({ ...inputs, values: { ...typedValues, [id]: { text, typedAt: readClock() } } }),
+      setInputs({ ...inputs, values: { ...typedValues, [id]: { text, typedAt: getNow() } } }),
     target,
     setTargetText: (text) => setInputs({ ...inputs, targets: { ...inputs.targets, [parameterId]: text } }),
     fillWater,

@@ -32,14 +32,14 @@ function ClosureForm({ context: { pool, summary, units } }: { context: PoolConte
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const stampEvent = usePoolEventStamp();
+  const getEventStamp = usePoolEventStamp();
   const initials = useAppSelector(selectInitials);
   const warningReasons = getClosureWarnings(pool, summary, units).map((warning) => warning.reason);
   const form = useRecordForm<PoolEventValues, void>({
     initialValues: { atMs: null, initials, note: warningReasons.join(' ') },
     validationSchema: closureSchema,
     save: (values) =>
-      dispatch(closePool({ poolId: pool.id, ...stampEvent(values), reason: values.note.trim() })),
+      dispatch(closePool({ poolId: pool.id, ...getEventStamp(values), reason: values.note.trim() })),
     onSaved: () => {
       showToast(`${pool.name} is closed`);
       navigation.goBack();

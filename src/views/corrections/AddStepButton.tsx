@@ -8,15 +8,14 @@ import { Sheet } from '../../components/Sheet';
 import { type SheetState, useSheetState } from '../../hooks/useSheetState';
 import { PRODUCT_IDS } from '../../utils/chemistry/products';
 import { previewCustomStep } from '../../utils/dosing/plan/createPlan';
-import { isSuitableProduct } from '../../utils/dosing/purposes';
+import { getInitialProduct, isSuitableProduct } from '../../utils/dosing/purposes';
 import type { ProductId } from '../../utils/records/types';
 import { StepAmountForm } from './StepAmountForm';
 import type { EditablePlan } from './usePlan';
 
 export function AddStepButton({ editablePlan }: { editablePlan: EditablePlan }): ReactElement {
   const sheet = useSheetState<ProductId>();
-  const initialProductId =
-    editablePlan.context.pool.sanitizer === 'chlorine' ? 'liquidChlorine' : 'muriaticAcid';
+  const initialProductId = getInitialProduct(editablePlan.context.pool);
   return (
     <>
       <Button

@@ -4,8 +4,8 @@ import { ChlorineToLevelCard } from '../../components/dosing/ChlorineToLevelCard
 import { Screen } from '../../components/Screen';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { findMinimumChlorine } from '../../utils/dosing/minimumChlorine';
+import { formatNameAndVolume } from '../../utils/pools/poolLabels';
 import type { Reading } from '../../utils/records/types';
-import { formatVolume } from '../../utils/units/volume';
 import { OutdatedReadingNotice } from './OutdatedReadingNotice';
 
 export interface CorrectionsSubject {
@@ -23,11 +23,7 @@ export function CorrectionsFrame({
   const { pool, units } = poolContext;
   const minimum = findMinimumChlorine(poolContext);
   return (
-    <Screen
-      title="Corrections"
-      subtitle={`${pool.name} · ${formatVolume(pool.volumeGallons, units)}`}
-      footer={footer}
-    >
+    <Screen title="Corrections" subtitle={formatNameAndVolume(pool, units)} footer={footer}>
       <ReadingClosureNotice reading={reading} />
       <OutdatedReadingNotice poolContext={poolContext} reading={reading} />
       {minimum && <ChlorineToLevelCard poolId={pool.id} {...minimum} />}

@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRetestReminder } from '../../hooks/useRetestReminder';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { formatEpochTime } from '../../utils/dosing/describeDose';
 import { FieldError } from '../../components/TextField';
+import { formatEpochTime } from '../../utils/time/formatTime';
 
 /** Sets or cancels the reminder for `retestAtMs`. With nothing left to mix, it opens a new reading. */
 export function RetestButton({

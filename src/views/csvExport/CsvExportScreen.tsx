@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { NoPoolsState } from '../../components/logbook/NoPoolsState';
+import { NoPoolsState } from '../../components/NoPoolsState';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectAllPools, selectProperties } from '../../store/records/selectors';

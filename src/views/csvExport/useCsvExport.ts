@@ -4,9 +4,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTaskResult } from '../../hooks/useTaskResult';
 import { selectPoolRevision, selectPools } from '../../store/records/selectors';
 import { type ExportContent, readExportContent, shareCsvExport } from '../../store/transfer/exportThunks';
-import type { TaskControls } from '../../utils/csv/task';
 import type { Pool, Property } from '../../utils/records/types';
-import type { DaySpan } from '../../utils/trends/span';
+import type { TaskControls } from '../../utils/task';
+import type { DaySpan } from '../../utils/time/daySpan';
 
 interface CsvExport {
   /** Null while it is being read, and after a failed read. */

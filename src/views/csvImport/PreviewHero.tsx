@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { HeroProgress } from '../../components/transfer/HeroProgress';
 import { TransferHero } from '../../components/transfer/TransferHero';
-import { formatSpan } from '../../utils/csv/formatSpan';
 import { hasOpenQuestion, type ImportPreview } from '../../utils/csv/previewImport';
 import { formatCount } from '../../utils/text';
+import { formatSpan } from '../../utils/time/daySpan';
 
 interface PreviewHeroProps {
   poolName: string;

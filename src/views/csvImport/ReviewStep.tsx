@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
+import { FirstSyncNotice } from '../../components/FirstSyncNotice';
 import { InitialsField } from '../../components/InitialsField';
 import { ListGroup } from '../../components/ListGroup';
-import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
 import { Notice } from '../../components/Notice';
 import { ReadErrorState } from '../../components/ReadErrorState';
 import { Screen } from '../../components/Screen';

@@ -5,9 +5,9 @@ import { useTaskResult } from '../../hooks/useTaskResult';
 import { previewCsvImport } from '../../store/transfer/importThunks';
 import { assignColumns, reassignColumn } from '../../utils/csv/assignColumns';
 import type { ImportPreview, PreviewOptions } from '../../utils/csv/previewImport';
-import type { TaskControls } from '../../utils/csv/task';
 import type { ColumnAssignment, CsvTable } from '../../utils/csv/types';
 import type { Pool, UnitSystem } from '../../utils/records/types';
+import type { TaskControls } from '../../utils/task';
 
 export type Answers = Pick<
   PreviewOptions,

@@ -4,9 +4,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatCountdown, getHoldEndMs, type HoldPhase } from '../../utils/compliance/contamination';
-import { formatEpochTime } from '../../utils/dosing/describeDose';
 import type { Incident } from '../../utils/records/types';
-import { formatDuration, type TimeContext } from '../../utils/time/formatTime';
+import { formatDuration, formatEpochTime, type TimeContext } from '../../utils/time/formatTime';
 import { MINUTE_MS } from '../../utils/time/localTime';
 
 interface HoldHeroProps {

@@ -31,7 +31,7 @@ const INCIDENT_KINDS = Object.keys(INCIDENT_LABELS) as IncidentKind[];
 export function IncidentForm({ context: { pool, summary } }: { context: PoolContext }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const stampEvent = usePoolEventStamp();
+  const getEventStamp = usePoolEventStamp();
   const initials = useAppSelector(selectInitials);
   const form = useRecordForm<IncidentValues, void>({
     initialValues: {
@@ -47,7 +47,7 @@ export function IncidentForm({ context: { pool, summary } }: { context: PoolCont
         await dispatch(
           reportIncident({
             poolId: pool.id,
-            ...stampEvent(values),
+            ...getEventStamp(values),
             kind,
             hasStabilizer,
             note: values.note.trim(),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useCorrectedClock } from '../../hooks/useTimeContext';
+import { useCorrectedClock } from '../../hooks/useCorrectedClock';
 import { saveIncident } from '../../store/records/eventThunks';
 import type { HoldPhase } from '../../utils/compliance/contamination';
 import type { Incident } from '../../utils/records/types';

@@ -9,11 +9,10 @@ import { SelectField } from '../../components/SelectField';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
-import { listMonthsDescending } from '../../utils/logbook/poolCalendar';
 import { describeTestedDays } from '../../utils/logbook/summary';
 import type { PoolMonth } from '../../utils/logbook/types';
 import { formatMonth } from '../../utils/time/formatTime';
-import { addMonths } from '../../utils/time/localTime';
+import { addMonths, listMonthsDescending } from '../../utils/time/localTime';
 
 interface MonthCardProps {
   month: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FirstSyncNotice } from '../../components/FirstSyncNotice';
 import { ExportPdfButton } from '../../components/logbook/ExportPdfButton';
-import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
 import { ReadErrorState } from '../../components/ReadErrorState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';

@@ -1,8 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { Badge } from '../../components/Badge';
 import { Avatar, IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { RoleBadge } from '../../components/RoleBadge';
 import type { Member } from '../../utils/api/types';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { formatAge } from '../../utils/time/formatTime';
@@ -26,7 +26,7 @@ export function MemberRow({ member, nowMs, onPress }: MemberRowProps): ReactElem
       title={name ?? email}
       subtitle={name === null ? undefined : email}
       leading={<Avatar name={displayName ?? email} />}
-      badge={<Badge label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />}
+      badge={<RoleBadge role={role} />}
       onPress={onPress}
     />
   );

@@ -5,14 +5,14 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { RADII, SPACING } from '../../components/theme/tokens';
+import { RADII, SIZES, SPACING } from '../../components/theme/tokens';
 import { createThemedStyles } from '../../components/theme/useTheme';
 import type { MemberList } from '../../utils/api/types';
 import { hasLargerPlan } from '../../utils/billing/plans';
 
 type Seats = Omit<MemberList, 'members'>;
 
-function explainSeats({ seatLimit, usedSeatCount }: Seats): string | null {
+function describeSeats({ seatLimit, usedSeatCount }: Seats): string | null {
   if (usedSeatCount < seatLimit) {
     return null;
   }
@@ -27,7 +27,7 @@ function explainSeats({ seatLimit, usedSeatCount }: Seats): string | null {
 export function SeatMeter({ seatLimit, usedSeatCount }: Seats): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const explanation = explainSeats({ seatLimit, usedSeatCount });
+  const explanation = describeSeats({ seatLimit, usedSeatCount });
   return (
     <Card style={styles.card}>
       <Row justify="space-between" gap="none" wrap style={styles.heading}>
@@ -62,7 +62,7 @@ export function SeatMeter({ seatLimit, usedSeatCount }: Seats): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.xs, paddingTop: SPACING.xs },
-  heading: { minHeight: 44 },
+  heading: { minHeight: SIZES.touchTarget },
   link: { paddingHorizontal: 0 },
   seat: { flex: 1, height: 8, borderRadius: RADII.pill, backgroundColor: colors.border },
   usedSeat: { backgroundColor: colors.primary },

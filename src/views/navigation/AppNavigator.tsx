@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useTheme } from '../../components/theme/useTheme';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useReminderCleanup } from '../../hooks/useReminderScheduler';
+import { useReminderCleanup } from '../../hooks/useReminderCleanup';
 import { selectAppPhase } from '../../store/session/selectors';
 import { SignInScreen } from '../signIn/SignInScreen';
 import { StartingScreen } from '../startup/StartingScreen';

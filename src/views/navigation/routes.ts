@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReadingLocator } from '../../utils/readings/readingLocator';
-import type { DaySpan } from '../../utils/trends/span';
+import type { DaySpan } from '../../utils/time/daySpan';
 
 export type PropertiesStackParamList = {
   Properties: undefined;

@@ -5,8 +5,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { FieldError } from '../../components/TextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useToast } from '../../hooks/useToast';
 import { deletePool } from '../../store/records/poolThunks';
 import type { Pool } from '../../utils/records/types';
@@ -14,22 +13,20 @@ import type { Pool } from '../../utils/records/types';
 export function DeletePoolRow({ pool }: { pool: Pool }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const showToast = useToast();
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const deletion = useConfirmedAction(
+    {
       title: `Delete ${pool.name}?`,
       message: `This removes the ${pool.kind} and all its readings for every member, and can’t be undone. Export its logbook first if you must keep the records.`,
       confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await dispatch(deletePool(pool.id));
       showToast(`${pool.name} deleted`);
       navigation.dispatch(StackActions.popToTop());
-    }
-  });
+    },
+  );
 
   return (
     <>

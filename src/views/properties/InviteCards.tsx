@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Column, Row } from '../../components/Stack';
-import { OfflineNotice } from '../../components/team/OfflineNotice';
-import { RequestErrorNotice } from '../../components/team/RequestErrorNotice';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { answerInvite } from '../../store/members/thunks';
 import { selectInvites } from '../../store/sync/selectors';
@@ -33,19 +33,16 @@ function InviteCard({
   invite: Invite;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const isOnline = useIsOnline();
   const accept = useAsyncAction(() => dispatch(answerInvite(membershipId, 'accept')));
-  const decline = useAsyncAction(async () => {
-    const request = {
+  const decline = useConfirmedAction(
+    {
       title: `Decline ${propertyName}?`,
       message: 'To join later, you’d need a new invite.',
       confirmLabel: 'Decline invite',
-    };
-    if (await confirm({ ...request, isDestructive: true })) {
-      await dispatch(answerInvite(membershipId, 'decline'));
-    }
-  });
+    },
+    () => dispatch(answerInvite(membershipId, 'decline')),
+  );
   return (
     <Card>
       <Row>

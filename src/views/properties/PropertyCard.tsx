@@ -9,13 +9,13 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { RoleBadge } from '../../components/RoleBadge';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRole } from '../../store/records/selectors';
 import { getPoolCondition, type PoolCondition, type PoolState } from '../../utils/compliance/poolCondition';
 import type { Property } from '../../utils/records/types';
-import { ROLE_LABELS } from '../../utils/roleLabels';
 import { formatCount } from '../../utils/text';
 
 function describePoolCounts(poolStates: PoolState[]): string {
@@ -28,23 +28,23 @@ function describePoolCounts(poolStates: PoolState[]): string {
 
 function getConditionBadges(poolStates: PoolState[]): ComponentProps<typeof Badge>[] {
   const conditions = poolStates.map(getPoolCondition);
-  const countOf = (condition: PoolCondition): number =>
+  const countPools = (condition: PoolCondition): number =>
     conditions.filter((other) => other === condition).length;
-  if (conditions.length > 0 && countOf('onTarget') === conditions.length) {
+  if (conditions.length > 0 && countPools('onTarget') === conditions.length) {
     return [{ label: 'On target', tone: 'success', icon: Check }];
   }
-  const attentionCount = countOf('outOfTarget');
+  const attentionCount = countPools('outOfTarget');
   const badges = [
-    { count: countOf('unsafe'), text: 'unsafe', tone: 'danger', icon: OctagonAlert },
-    { count: countOf('closed'), text: 'closed', tone: 'warning', icon: DoorClosed },
+    { count: countPools('unsafe'), text: 'unsafe', tone: 'danger', icon: OctagonAlert },
+    { count: countPools('closed'), text: 'closed', tone: 'warning', icon: DoorClosed },
     {
       count: attentionCount,
       text: attentionCount === 1 ? 'needs attention' : 'need attention',
       tone: 'danger',
       icon: TriangleAlert,
     },
-    { count: countOf('onTarget'), text: 'on target', tone: 'success', icon: Check },
-    { count: countOf('untested'), text: 'not tested yet', tone: 'neutral', icon: undefined },
+    { count: countPools('onTarget'), text: 'on target', tone: 'success', icon: Check },
+    { count: countPools('untested'), text: 'not tested yet', tone: 'neutral', icon: undefined },
   ] as const;
   return badges
     .filter(({ count }) => count > 0)
@@ -72,7 +72,7 @@ export function PropertyCard({ property, poolStates, onPress }: PropertyCardProp
             {describePoolCounts(poolStates)}
           </Text>
         </Column>
-        <Badge label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
+        <RoleBadge role={role} />
       </Row>
       {badges.length > 0 && (
         <Row>

@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
-import { FONTS, RADII, SIZES } from '../../components/theme/tokens';
+import { INPUT_TEXT_STYLES, RADII, SIZES } from '../../components/theme/tokens';
 import { createThemedStyles, useColors } from '../../components/theme/useTheme';
 
 const LABEL = 'Find a property or pool';
@@ -54,8 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minHeight: SIZES.touchTarget,
     padding: 0,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
+    ...INPUT_TEXT_STYLES.search,
     color: colors.text,
   },
 }));

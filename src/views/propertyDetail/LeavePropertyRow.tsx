@@ -2,10 +2,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { RequestErrorNotice } from '../../components/team/RequestErrorNotice';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useToast } from '../../hooks/useToast';
@@ -14,23 +13,21 @@ import type { Property } from '../../utils/records/types';
 
 export function LeavePropertyRow({ property }: { property: Property }): ReactElement {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const showToast = useToast();
   const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
-  const leave = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const leave = useConfirmedAction(
+    {
       title: `Leave ${property.name}?`,
       message: 'Its logbook is removed from this phone. The readings you logged stay with the property.',
       confirmLabel: 'Leave property',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await dispatch(leaveProperty(property.id));
       showToast(`You left ${property.name}`);
       leaveScreen();
-    }
-  });
+    },
+  );
   return (
     <>
       <ListGroup>

@@ -4,8 +4,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useToast } from '../../hooks/useToast';
 import { deleteProperty } from '../../store/records/propertyThunks';
 import { selectPools } from '../../store/records/selectors';
@@ -21,26 +20,24 @@ interface DeletePropertyRowProps {
 
 export function DeletePropertyRow({ property, onDeleting, onDeleted }: DeletePropertyRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const showToast = useToast();
   const pools = useAppSelector((state) => selectPools(state, property.id));
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const deletion = useConfirmedAction(
+    {
       title: `Delete ${property.name}?`,
       message:
         pools.length === 0
           ? 'It has no pools or readings.'
           : `This removes ${formatList(pools.map((pool) => pool.name))} with every reading, for all members. Export the logbook first if you must keep records.`,
       confirmLabel: 'Delete property',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       onDeleting();
       await dispatch(deleteProperty(property.id));
       showToast(`${property.name} deleted`);
       onDeleted();
-    }
-  });
+    },
+  );
   return (
     <>
       <ListGroup>

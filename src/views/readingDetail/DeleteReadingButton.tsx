@@ -5,8 +5,7 @@ import { Button } from '../../components/Button';
 import type { LoadedReading } from '../../components/readings/ReadingGate';
 import { FieldError } from '../../components/TextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useToast } from '../../hooks/useToast';
 import { deleteReading } from '../../store/records/readingThunks';
@@ -18,25 +17,23 @@ import { getTakenInstant } from '../../utils/time/localTime';
 export function DeleteReadingButton({ context, reading, additions }: LoadedReading): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const showToast = useToast();
   const timeText = formatInlineDateTime(getTakenInstant(reading), useTimeContext());
   const additionText =
     additions.length > 0 ? ` and its ${formatCount(additions.length, 'chemical addition')}` : '';
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const deletion = useConfirmedAction(
+    {
       title: 'Delete this reading?',
       message: `This removes the reading of ${context.pool.name} from ${timeText}${additionText}. You can restore it in the pool’s settings for ${RESTORE_PERIOD_DAYS} days.`,
       confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    async () => {
       await dispatch(deleteReading(reading));
       showToast('Reading deleted');
       navigation.goBack();
-    }
-  });
+    },
+  );
 
   return (
     <>

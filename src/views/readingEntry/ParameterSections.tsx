@@ -4,6 +4,7 @@ import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import type { RecordForm } from '../../hooks/useRecordForm';
+import { splitIntoBatches } from '../../utils/collections';
 import { groupFields } from '../../utils/pools/poolFields';
 import { describeField } from '../../utils/readings/fieldHints';
 import {
@@ -25,13 +26,6 @@ interface ParameterSectionsProps extends InputControls {
   formContext: ReadingFormContext;
   context: PoolContext;
   activeInputId: InputId | null;
-}
-
-function splitIntoRows(parameterIds: ParameterId[], columnCount: number): ParameterId[][] {
-  const rowCount = Math.ceil(parameterIds.length / columnCount);
-  return Array.from({ length: rowCount }, (_, index) =>
-    parameterIds.slice(index * columnCount, (index + 1) * columnCount),
-  );
 }
 
 export function ParameterSections(props: ParameterSectionsProps): ReactElement[] {
@@ -85,7 +79,7 @@ export function ParameterSections(props: ParameterSectionsProps): ReactElement[]
   return groupFields(parameterIds).map(({ title, fieldIds }) => (
     <Section key={title} title={title}>
       <Column>
-        {splitIntoRows(fieldIds, columnCount).map((row) => (
+        {splitIntoBatches(fieldIds, columnCount).map((row) => (
           <Row key={row[0]}>{row.map(renderField)}</Row>
         ))}
       </Column>

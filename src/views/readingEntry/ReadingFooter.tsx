@@ -12,7 +12,7 @@ import type { ReadingFormValues } from '../../utils/readings/readingForm';
 import { splitBound, toggleBound } from '../../utils/readings/readingInput';
 import type { ReadingFormErrors } from '../../utils/readings/readingSchema';
 import type { Bound, ParameterId } from '../../utils/records/types';
-import { InitialsField } from './InitialsField';
+import { FooterInitialsField } from './FooterInitialsField';
 import { ToolbarKeys } from './ToolbarKeys';
 import type { InputControls, InputId } from './useInputFocus';
 
@@ -88,7 +88,7 @@ export function ReadingFooter(props: ReadingFooterProps): ReactElement {
       {errors.initials !== undefined && <FieldError message={errors.initials} />}
       {!isSingleRow && (
         <Row gap="sm" align="stretch">
-          <InitialsField
+          <FooterInitialsField
             label={isEdit ? 'Edited by' : 'Initials'}
             text={values.initials}
             isActive={activeInputId === 'initials'}

@@ -3,10 +3,10 @@ import { memo, type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
+import { useCorrectedClock } from '../../hooks/useCorrectedClock';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useCorrectedClock, useTimeContext } from '../../hooks/useTimeContext';
-import type { ReadingTime } from '../../utils/readings/readingForm';
-import { FUTURE_TOLERANCE_MS, isEnteredLate } from '../../utils/readings/readingTime';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { FUTURE_TOLERANCE_MS, isEnteredLate, type ReadingTime } from '../../utils/readings/readingTime';
 import { formatClockTime, formatDay, formatInlineDateTime } from '../../utils/time/formatTime';
 import { getLocalDay, getTakenInstant, MINUTE_MS } from '../../utils/time/localTime';
 

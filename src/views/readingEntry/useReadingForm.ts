@@ -1,8 +1,8 @@
 import type { FormikErrors } from 'formik';
 import { useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useCorrectedClock } from '../../hooks/useCorrectedClock';
 import { type RecordForm, useRecordForm } from '../../hooks/useRecordForm';
-import { useCorrectedClock } from '../../hooks/useTimeContext';
 import { useToast } from '../../hooks/useToast';
 import { selectInitials } from '../../store/preferences/selectors';
 import { editReading, saveReading } from '../../store/records/readingThunks';

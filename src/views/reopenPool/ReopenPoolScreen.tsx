@@ -99,14 +99,16 @@ function ReopenForm({ context: { pool, summary } }: { context: PoolContext }): R
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const stampEvent = usePoolEventStamp();
+  const getEventStamp = usePoolEventStamp();
   const initials = useAppSelector(selectInitials);
   const closedAtMs = summary.activeClosure ? Date.parse(summary.activeClosure.closedAt) : undefined;
   const form = useRecordForm<PoolEventValues, void>({
     initialValues: { atMs: null, initials, note: '' },
     validationSchema: poolEventSchema,
     save: (values) =>
-      dispatch(reopenPool({ poolId: pool.id, ...stampEvent(values, closedAtMs), note: values.note.trim() })),
+      dispatch(
+        reopenPool({ poolId: pool.id, ...getEventStamp(values, closedAtMs), note: values.note.trim() }),
+      ),
     onSaved: () => {
       showToast(`${pool.name} is open`);
       navigation.goBack();

@@ -4,30 +4,25 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { signOut } from '../../store/session/thunks';
 import { selectPendingCount } from '../../store/sync/selectors';
 import { formatCount } from '../../utils/text';
 
 export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const pendingCount = useAppSelector(selectPendingCount);
-  const action = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const action = useConfirmedAction(
+    {
       title: pendingCount > 0 ? `Sign out with ${formatCount(pendingCount, 'pending change')}?` : 'Sign out?',
       message:
         pendingCount > 0
           ? 'What hasn’t synced stays on this phone, and nobody else sees it until you sign in here again.'
           : 'You’ll need a connection to sign in again.',
       confirmLabel: 'Sign out',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(signOut());
-    }
-  });
+    },
+    () => dispatch(signOut()),
+  );
   return (
     <>
       <ListGroup>

@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Notice } from '../../components/Notice';
-import { LegalLinks } from '../../components/team/LegalLinks';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { selectExpiredSessionEmail, selectServerConfig } from '../../store/session/selectors';
 import { requestSignInCode } from '../../store/session/thunks';
-import { describeApiError } from '../../utils/api/errors';
 import { emailSchema } from '../../utils/emailSchema';
 import { SingleSignOnButton } from './SingleSignOnButton';
 
@@ -60,9 +60,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         onChangeText={form.handleChange('email')}
         onSubmitEditing={() => form.handleSubmit()}
       />
-      {isOnline && sendCode.error !== null && (
-        <Notice tone="danger" message={describeApiError(sendCode.error)} />
-      )}
+      {isOnline && <RequestErrorNotice error={sendCode.error} />}
       <Button
         label={sendCode.error === null ? 'Email me a code' : 'Try again'}
         isLoading={sendCode.isRunning}

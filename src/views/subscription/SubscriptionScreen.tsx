@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { HeroCard } from '../../components/HeroCard';
+import { LegalLinks } from '../../components/LegalLinks';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { ProBenefits } from '../../components/ProBenefits';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { LegalLinks } from '../../components/team/LegalLinks';
-import { OfflineNotice } from '../../components/team/OfflineNotice';
-import { ProBenefits } from '../../components/team/ProBenefits';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useHasPro } from '../../hooks/useHasPro';
@@ -22,7 +22,8 @@ import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { useToast } from '../../hooks/useToast';
 import { selectEntitlement } from '../../store/session/selectors';
-import { describeEntitlement, getPlanName, isActive, STORE_NAMES } from '../../utils/billing/planLabels';
+import { describeEntitlement, getPlanName, STORE_NAMES } from '../../utils/billing/planLabels';
+import { getActiveEntitlement } from '../../utils/billing/plans';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function SubscriptionScreen({ navigation }: RootScreenProps<'Subscription'>): ReactElement {
@@ -33,7 +34,7 @@ export function SubscriptionScreen({ navigation }: RootScreenProps<'Subscription
   const hasPro = useHasPro(null);
   const restore = useRestorePurchases();
   const entitlement = useAppSelector(selectEntitlement);
-  const active = isActive(entitlement, timeContext.now.at) ? entitlement : null;
+  const active = getActiveEntitlement(entitlement, timeContext.now.at);
   const openPlans = (): void => navigation.navigate('Upgrade', { reason: 'general' });
   const openStore = (): void =>
     void billing.openManagement().catch(() => showToast('The store couldn’t be opened', 'error'));

@@ -12,9 +12,9 @@ import { Column, Row } from '../../components/Stack';
 import { SPACING } from '../../components/theme/tokens';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { getEpochMs, MAX_TEST_TIMES } from '../../utils/compliance/testSchedule';
+import { MAX_TEST_TIMES } from '../../utils/compliance/testSchedule';
 import { formatTimeOfDay } from '../../utils/time/formatTime';
-import { getLocalDay, getLocalTime } from '../../utils/time/localTime';
+import { getEpochMs, getLocalDay, getLocalTime, getZonedInstant } from '../../utils/time/localTime';
 
 const DEFAULT_TIME = '12:00';
 
@@ -78,7 +78,7 @@ export function TestTimeList({ testTimes, onChange }: TestTimeListProps): ReactE
           onCancel={() => setPicker(null)}
           onConfirm={(at) => {
             setPicker(null);
-            const timeOfDay = getLocalTime({ at, utcOffsetMinutes: clock.getUtcOffsetMinutes(at) }).slice(11);
+            const timeOfDay = getLocalTime(getZonedInstant(at, clock)).slice(11);
             onChange([...getOtherTimes(picker.replacedTime), timeOfDay]);
           }}
         />

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { IconSource } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { NoPoolsState } from '../../components/logbook/NoPoolsState';
+import { NoPoolsState } from '../../components/NoPoolsState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { PoolContext } from '../../hooks/usePoolContext';
-import { formatFullDay } from '../../utils/csv/formatSpan';
+import { getRecentSpan, type DaySpan } from '../../utils/time/daySpan';
+import { formatFullDay } from '../../utils/time/formatTime';
 import { getLocalDay, getTakenInstant } from '../../utils/time/localTime';
-import { type DaySpan, getRecentSpan } from '../../utils/trends/span';
 
 const LATEST_SPAN_DAY_COUNT = 90;
 

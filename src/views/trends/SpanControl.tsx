@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { DaySpanFields } from '../../components/DaySpanFields';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { DaySpanFields } from '../../components/transfer/DaySpanFields';
 import type { SpanPreset, SpanSelection } from './useSpanSelection';
 
 const PRESET_OPTIONS: { value: SpanPreset; label: string }[] = [

@@ -8,6 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { usePoolRecords } from '../../hooks/usePoolRecords';
+import type { DaySpan } from '../../utils/time/daySpan';
 import { createMetric, type MetricId } from '../../utils/trends/metrics';
 import { reduceTimes } from '../../utils/trends/reduction';
 import {
@@ -16,7 +17,7 @@ import {
   listTimedReadings,
   type TimedReading,
 } from '../../utils/trends/series';
-import { type DaySpan, getTimeDomain } from '../../utils/trends/span';
+import { getTimeDomain } from '../../utils/trends/span';
 import { ChartLegend } from './ChartLegend';
 import { NoReadingsState } from './NoReadingsState';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { FirstSyncNotice } from '../../components/logbook/FirstSyncNotice';
-import { NoPoolsState } from '../../components/logbook/NoPoolsState';
+import { FirstSyncNotice } from '../../components/FirstSyncNotice';
+import { NoPoolsState } from '../../components/NoPoolsState';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
 import { usePoolContext } from '../../hooks/usePoolContext';

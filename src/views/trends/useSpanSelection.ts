@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { getPoolToday } from '../../utils/logbook/poolCalendar';
+import { getPoolToday } from '../../utils/pools/poolCalendar';
 import type { PoolSummary } from '../../utils/records/types';
+import { getRecentSpan, type DaySpan } from '../../utils/time/daySpan';
 import { getLocalDay } from '../../utils/time/localTime';
-import { type DaySpan, getRecentSpan } from '../../utils/trends/span';
 
 export type SpanPreset = '7' | '30' | '90' | 'custom';
 

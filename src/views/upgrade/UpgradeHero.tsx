@@ -15,7 +15,7 @@ import type { RootStackParamList } from '../navigation/routes';
 
 type UpgradeReason = RootStackParamList['Upgrade']['reason'];
 
-const PITCHES: Record<UpgradeReason, string> = {
+const SUBTITLES: Record<UpgradeReason, string> = {
   pdf: 'Export this month as a PDF, and get every correction worked out for you.',
   corrections: 'Get every correction worked out for you, in the right order.',
   calculator: 'Dose any product, and see what else it changes.',
@@ -45,12 +45,12 @@ export function UpgradeHero({ reason }: { reason: UpgradeReason }): ReactElement
           </Text>
         </Touchable>
       </Row>
-      <Column gap="sm" style={styles.pitch}>
+      <Column gap="sm" style={styles.heading}>
         <Text role="heading" variant="screenTitle" color="onHero">
           Clearwell Pro
         </Text>
         <Text color="onHeroMuted" maxFontSizeMultiplier={1.3}>
-          {PITCHES[reason]}
+          {SUBTITLES[reason]}
         </Text>
       </Column>
     </HeroCard>
@@ -60,5 +60,5 @@ export function UpgradeHero({ reason }: { reason: UpgradeReason }): ReactElement
 const styles = StyleSheet.create({
   hero: { gap: SPACING.xs, borderRadius: 0, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
   restore: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.md },
-  pitch: { paddingHorizontal: SPACING.lg },
+  heading: { paddingHorizontal: SPACING.lg },
 });

@@ -5,8 +5,7 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { useRequest } from '../../hooks/useRequest';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { selectEntitlement } from '../../store/session/selectors';
-import { isActive } from '../../utils/billing/planLabels';
-import { findPlan } from '../../utils/billing/plans';
+import { findPlan, getActiveEntitlement } from '../../utils/billing/plans';
 import type { BillingStore, Offer } from '../../utils/platform/ports';
 
 interface PlanSelection {
@@ -28,7 +27,7 @@ export function usePlanSelection(needsSeats: boolean): PlanSelection {
   const { data, error, reload } = useRequest(loadOffers, useIsOnline());
   const [chosenProductId, setChosenProductId] = useState<string | null>(null);
 
-  const active = isActive(entitlement, now.at) ? entitlement : null;
+  const active = getActiveEntitlement(entitlement, now.at);
   const offers = data ?? (error === null ? null : []);
   const suggestedOffer = needsSeats
     ? offers?.find((offer) => (findPlan(offer.productId)?.seatCount ?? 0) > (active?.seatLimit ?? 0))

@@ -5,14 +5,14 @@ import { buildPoolSummary, buildReading } from '../../support/builders';
 export function buildSummaryOfReading(values, overrides = {}) {
   const reading = buildReading(values);
   const { id: readingId, takenAt, utcOffsetMinutes } = reading;
-  const toLatest = (value, bound = null) => ({ value, bound, readingId, takenAt, utcOffsetMinutes });
+  const buildLatestValue = (value, bound = null) => ({ value, bound, readingId, takenAt, utcOffsetMinutes });
   const measuredIds = PARAMETER_IDS.filter((id) => reading[id] !== null);
   return buildPoolSummary({
     latestReading: reading,
     latestValues: Object.fromEntries(
-      measuredIds.map((id) => [id, toLatest(reading[id], reading.bounds[id])]),
+      measuredIds.map((id) => [id, buildLatestValue(reading[id], reading.bounds[id])]),
     ),
-    latestDrainCheck: reading.isDrainVisible === null ? null : toLatest(reading.isDrainVisible),
+    latestDrainCheck: reading.isDrainVisible === null ? null : buildLatestValue(reading.isDrainVisible),
     ...overrides,
   });
 }

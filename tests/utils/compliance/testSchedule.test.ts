@@ -1,5 +1,6 @@
 import { buildReminders } from '../../../src/utils/compliance/reminders';
-import { getEpochMs, getTestStatus } from '../../../src/utils/compliance/testSchedule';
+import { getTestStatus } from '../../../src/utils/compliance/testSchedule';
+import { getEpochMs } from '../../../src/utils/time/localTime';
 import { buildClosure, buildIncident, buildPool, NOW, NOW_MS, POOL_ID } from '../../support/builders';
 import { buildSummaryOfReading } from './summaryBuilder';
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { formatReadingsCsv } from '../../../src/utils/csv/formatReadingsCsv';
-import { runTask } from '../../../src/utils/csv/task';
 import type { Addition, Reading, UnitSystem } from '../../../src/utils/records/types';
+import { runTask } from '../../../src/utils/task';
 import { buildAddition, buildReading } from '../../support/builders';
 
 function exportRow(overrides: Partial<Reading>, units: UnitSystem = 'us', additions: Addition[] = []) {

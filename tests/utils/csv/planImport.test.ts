@@ -1,5 +1,5 @@
 import { createReadingContent, planImport, type ImportTarget } from '../../../src/utils/csv/planImport';
-import { runTask } from '../../../src/utils/csv/task';
+import { runTask } from '../../../src/utils/task';
 import { buildReading, buildReadingVersion, NOW, NOW_MS, POOL_ID, PROPERTY_ID } from '../../support/builders';
 import { parseLines } from './parseHelpers';
 

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { formatReadingsCsv } from '../../../src/utils/csv/formatReadingsCsv';
 import { parseReadingsCsv } from '../../../src/utils/csv/parseReadingsCsv';
 import { createReadingContent, planImport } from '../../../src/utils/csv/planImport';
-import { runTask } from '../../../src/utils/csv/task';
 import { PARAMETER_IDS, PARAMETERS } from '../../../src/utils/records/parameters';
 import type { ParameterId, ParameterValues, Reading, ReadingContent } from '../../../src/utils/records/types';
+import { runTask } from '../../../src/utils/task';
 import { buildReading, NOW_MS, POOL_ID } from '../../support/builders';
 import { readCsvFixture } from './parseHelpers';
 

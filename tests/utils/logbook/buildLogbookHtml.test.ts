@@ -1,4 +1,4 @@
-import { getLogbookFileName } from '../../../src/utils/logbook/fileName';
+import { getLogbookFileName } from '../../../src/utils/fileName';
 import { buildLogbookHtml } from '../../../src/utils/logbook/html/buildLogbookHtml';
 import { buildClosure, buildIncident, buildPool, buildReading } from '../../support/builders';
 import { buildDailyReadings, buildLogbook, buildMarch } from '../../support/logbookBuilders';

@@ -1,14 +1,14 @@
 import { getTargetStatus } from '../../../src/utils/targets/targetStatus';
 import { convertToStoredValue } from '../../../src/utils/units/parameterUnits';
 
-const toFahrenheit = (celsius) => convertToStoredValue('tempF', celsius, 'metric');
+const convertToFahrenheit = (celsius) => convertToStoredValue('tempF', celsius, 'metric');
 
 it.each([26, 28])('counts %d °C as on a target of 26 to 28 °C after storage in °F', (celsius) => {
-  const range = { min: toFahrenheit(26), max: toFahrenheit(28) };
+  const range = { min: convertToFahrenheit(26), max: convertToFahrenheit(28) };
 
   const status = getTargetStatus({
     parameterId: 'tempF',
-    value: toFahrenheit(celsius),
+    value: convertToFahrenheit(celsius),
     range,
     units: 'metric',
   });
@@ -19,7 +19,7 @@ it.each([26, 28])('counts %d °C as on a target of 26 to 28 °C after storage in
 it('counts a value as on target when it equals a °F boundary as displayed in °C', () => {
   const input = {
     parameterId: 'tempF',
-    value: toFahrenheit(28.9),
+    value: convertToFahrenheit(28.9),
     range: { min: 78, max: 84 },
     units: 'metric',
   };

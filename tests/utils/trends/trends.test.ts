@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getDefaultTargets } from '../../../src/utils/targets/poolDefaults';
+import { getRecentSpan } from '../../../src/utils/time/daySpan';
 import {
   calculateChartLayout,
   findNearestPoint,
@@ -9,7 +10,7 @@ import { describeChart, describeSeriesShare } from '../../../src/utils/trends/de
 import { createMetric } from '../../../src/utils/trends/metrics';
 import { reducePoints } from '../../../src/utils/trends/reduction';
 import { buildSeries, listTimedReadings } from '../../../src/utils/trends/series';
-import { getRecentSpan, getTimeDomain, listTimeTicks } from '../../../src/utils/trends/span';
+import { getTimeDomain, listTimeTicks } from '../../../src/utils/trends/span';
 import { calculateValueAxis } from '../../../src/utils/trends/valueAxis';
 import { buildPool, buildReading } from '../../support/builders';
 import { buildDailyReadings, getMarchInstant } from '../../support/logbookBuilders';

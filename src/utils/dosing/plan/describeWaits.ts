@@ -1,8 +1,7 @@
 import { PRODUCTS } from '../../chemistry/products';
 import type { PoolKind, ProductId } from '../../records/types';
-import { formatDuration, type TimeContext } from '../../time/formatTime';
+import { formatDuration, formatEpochTime, type TimeContext } from '../../time/formatTime';
 import { MINUTE_MS } from '../../time/localTime';
-import { formatEpochTime } from '../describeDose';
 import { getWaitMs } from '../waits';
 import { getRetestHours } from './schedule';
 import type { PlanStep } from './types';

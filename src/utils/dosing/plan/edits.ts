@@ -15,7 +15,7 @@ export type PlanEditAction =
   | { type: 'productRequested'; purpose: Purpose }
   | { type: 'reset' };
 
-function forgetStep(edits: PlanEdits, stepId: StepId): PlanEdits {
+function removeStepEdits(edits: PlanEdits, stepId: StepId): PlanEdits {
   return {
     ...edits,
     amounts: Object.fromEntries(Object.entries(edits.amounts).filter(([id]) => id !== stepId)),
@@ -43,15 +43,15 @@ export function reducePlanEdits(edits: PlanEdits, action: PlanEditAction): PlanE
       };
     case 'stepLogged':
       // The logged addition now stands for the edit, which would otherwise be applied a second time.
-      return forgetStep(edits, action.stepId);
+      return removeStepEdits(edits, action.stepId);
     case 'stepRemoved': {
       const { stepId } = action;
-      const isUsersOwn = [...edits.customSteps.map(({ id }) => id), ...edits.requestedPurposes].includes(
+      const isUserAdded = [...edits.customSteps.map(({ id }) => id), ...edits.requestedPurposes].includes(
         stepId,
       );
       return {
-        ...forgetStep(edits, stepId),
-        removedStepIds: isUsersOwn ? edits.removedStepIds : [...edits.removedStepIds, stepId],
+        ...removeStepEdits(edits, stepId),
+        removedStepIds: isUserAdded ? edits.removedStepIds : [...edits.removedStepIds, stepId],
       };
     }
     case 'productRequested':

@@ -1,7 +1,6 @@
-import moment from 'moment';
 import type { PaperSize } from '../../platform/ports';
 import { describePool } from '../../pools/poolLabels';
-import { formatMonth } from '../../time/formatTime';
+import { formatFullDay, formatMonth } from '../../time/formatTime';
 import { describePoolMonth, NO_READINGS_TEXT } from '../summary';
 import { estimateTextWidth } from '../textWidth';
 import type { Logbook, PoolMonth } from '../types';
@@ -74,7 +73,7 @@ export function buildLogbookHtml(logbook: Logbook, paperSize: PaperSize): string
     logbook.pools.length > 0
       ? logbook.pools.flatMap((poolMonth) => renderPoolPages(logbook, poolMonth))
       : [{ content: renderHeader(logbook, false) + EMPTY_MONTH, hasSignature: true }];
-  const exportNote = `Exported ${moment.utc(logbook.exportDay).format('MMM D, YYYY')} with Clearwell`;
+  const exportNote = `Exported ${formatFullDay(logbook.exportDay)} with Clearwell`;
   const sections = pages.map(({ content, hasSignature }, index) => {
     const footer = `<footer><p>${LEGEND}</p><p>${exportNote} · Page ${index + 1} of ${pages.length}</p></footer>`;
     return `<section class="page">${content}<div class="end">${hasSignature ? SIGNATURE : ''}${footer}</div></section>`;

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { Linking } from 'react-native';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useToast } from '../../hooks/useToast';
-import { selectServerConfig } from '../../store/session/selectors';
-import { loadServerConfig } from '../../store/session/thunks';
-import { Button } from '../Button';
-import { Row } from '../Stack';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useToast } from '../hooks/useToast';
+import { selectServerConfig } from '../store/session/selectors';
+import { loadServerConfig } from '../store/session/thunks';
+import { Button } from './Button';
+import { Row } from './Stack';
 
 export function LegalLinks(): ReactElement | null {
   const dispatch = useAppDispatch();

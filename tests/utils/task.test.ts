@@ -1,4 +1,4 @@
-import { runTaskAsync, scaleProgress, visitInBatches } from '../../../src/utils/csv/task';
+import { runTaskAsync, scaleProgress, visitInBatches } from '../../src/utils/task';
 
 const ITEMS = Array.from({ length: 4000 }, (_, index) => index);
 

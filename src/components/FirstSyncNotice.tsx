@@ -1,7 +1,7 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
-import { useIsFirstSync } from '../../hooks/useIsFirstSync';
-import { Notice } from '../Notice';
+import { useIsFirstSync } from '../hooks/useIsFirstSync';
+import { Notice } from './Notice';
 
 export function FirstSyncNotice({ propertyId }: { propertyId?: string }): ReactElement | null {
   return useIsFirstSync(propertyId) ? (

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../collections';
+import { splitIntoBatches } from './collections';
 
 /** A long computation that pauses between batches. Each pause yields the completed fraction. */
 export type Task<Result> = Generator<number, Result, void>;

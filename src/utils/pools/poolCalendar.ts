@@ -1,5 +1,5 @@
 import type { PoolSummary } from '../records/types';
-import { addMonths, getLocalDay, type ZonedInstant } from '../time/localTime';
+import { getLocalDay, type ZonedInstant } from '../time/localTime';
 
 /** Returns the current day at the pool, whose zone is that of its latest reading, as `YYYY-MM-DD`. */
 export function getPoolToday({ latestReading }: PoolSummary, now: ZonedInstant): string {
@@ -16,13 +16,4 @@ export function hasRecordsBefore({ months }: PoolSummary, month: string): boolea
 /** Returns the last month with records before `month`, or else the first one after it. */
 export function findNearestMonth({ months }: PoolSummary, month: string): string | undefined {
   return months.filter((other) => other < month).pop() ?? months.find((other) => other > month);
-}
-
-/** Returns the months from `lastMonth` back to `firstMonth`, as `YYYY-MM`. */
-export function listMonthsDescending(firstMonth: string, lastMonth: string): string[] {
-  const months: string[] = [];
-  for (let month = lastMonth; month >= firstMonth; month = addMonths(month, -1)) {
-    months.push(month);
-  }
-  return months;
 }

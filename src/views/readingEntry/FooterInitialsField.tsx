@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { Text } from '../../components/Text';
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../components/theme/tokens';
+import { INPUT_TEXT_STYLES, RADII, SIZES, SPACING } from '../../components/theme/tokens';
 import { createThemedStyles, useColors } from '../../components/theme/useTheme';
 import type { InputControls } from './useInputFocus';
 
 const MAX_FONT_SCALE = 1.2;
 
-interface InitialsFieldProps extends Omit<InputControls, 'focusInput'> {
+interface FooterInitialsFieldProps extends Omit<InputControls, 'focusInput'> {
   label: string;
   text: string;
   isActive: boolean;
@@ -17,7 +17,9 @@ interface InitialsFieldProps extends Omit<InputControls, 'focusInput'> {
 }
 
 /** The input fills the box and the label lies over it, so the whole box is the touch target. */
-export const InitialsField = memo(function InitialsField(props: InitialsFieldProps): ReactElement {
+export const FooterInitialsField = memo(function FooterInitialsField(
+  props: FooterInitialsFieldProps,
+): ReactElement {
   const { label, text, isActive, isInvalid, isEditable, onChange, registerInput, onInputFocus } = props;
   const styles = useStyles();
   const colors = useColors();
@@ -55,8 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
   invalid: { borderColor: colors.danger },
   label: { position: 'absolute', top: 5, left: SPACING.md, pointerEvents: 'none' },
   input: {
-    ...TEXT_STYLES.cardTitle,
-    lineHeight: undefined,
+    ...INPUT_TEXT_STYLES.initials,
     flexGrow: 1,
     minHeight: SIZES.button - 2,
     paddingTop: 22,

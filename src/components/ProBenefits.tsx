@@ -2,9 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { IconTile } from '../IconTile';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
+import { IconTile } from './IconTile';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 const BENEFITS = [
   { icon: FileText, title: 'Inspector-ready PDFs', detail: 'One tap, even without a signal' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { describeApiError } from '../../utils/api/errors';
-import { Notice } from '../Notice';
+import { describeApiError } from '../utils/api/errors';
+import { Notice } from './Notice';
 
 /** Renders nothing while `error` is null. */
 export function RequestErrorNotice({ error }: { error: unknown }): ReactElement | null {

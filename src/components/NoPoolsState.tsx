@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useIsFirstSync } from '../../hooks/useIsFirstSync';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { Skeleton } from '../Skeleton';
+import { useIsFirstSync } from '../hooks/useIsFirstSync';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 import { FirstSyncNotice } from './FirstSyncNotice';
+import { Skeleton } from './Skeleton';
 
 /** The content of a tab that needs a pool, while there is none. */
 export function NoPoolsState({ message }: { message: string }): ReactElement {

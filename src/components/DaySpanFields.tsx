@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { usePlatform } from '../../hooks/usePlatform';
-import { useTimeContext } from '../../hooks/useTimeContext';
-import { getLocalDay, MINUTE_MS } from '../../utils/time/localTime';
-import type { DaySpan } from '../../utils/trends/span';
-import { DateTimeField } from '../DateTimeField';
-import { ListGroup } from '../ListGroup';
+import { usePlatform } from '../hooks/usePlatform';
+import { useTimeContext } from '../hooks/useTimeContext';
+import type { DaySpan } from '../utils/time/daySpan';
+import { getLocalDay, getZonedInstant, MINUTE_MS } from '../utils/time/localTime';
+import { DateTimeField } from './DateTimeField';
+import { ListGroup } from './ListGroup';
 
 interface DaySpanFieldsProps {
   span: DaySpan;
@@ -25,9 +25,7 @@ export function DaySpanFields({ span: { fromDay, toDay }, onChange }: DaySpanFie
         mode="date"
         valueMs={Math.min(noonMs, now.at)}
         maximumMs={now.at}
-        onChange={(at) =>
-          onChange(getSpan(getLocalDay({ at, utcOffsetMinutes: clock.getUtcOffsetMinutes(at) })))
-        }
+        onChange={(at) => onChange(getSpan(getLocalDay(getZonedInstant(at, clock))))}
       />
     );
   }
