@@ -1,7 +1,7 @@
 import type { Entitlement, ServerConfig, Session } from '../../src/utils/api/types';
 import type { RecordByType, RecordType, TypedRecord } from '../../src/utils/records/recordTypes';
 import type { Role } from '../../src/utils/records/types';
-import { authenticate, createAuthRoutes, createSession, expireAccessTokens } from './authRoutes';
+import { authenticateRequest, createAuthRoutes, createSession, expireAccessTokens } from './authRoutes';
 import {
   buildErrorResponse,
   buildJsonResponse,
@@ -70,7 +70,7 @@ export class FakeServer {
     this.requests.push({ method: request.method, path, body });
     const index = this.interceptions.findIndex((interception) => (interception.path ?? path) === path);
     const [interception] = index < 0 ? [] : this.interceptions.splice(index, 1);
-    const proceed = (): Promise<Response> => this.route(request, body);
+    const proceed = (): Promise<Response> => this.routeRequest(request, body);
     return interception ? interception.respond(request, proceed) : proceed();
   };
 
@@ -81,7 +81,10 @@ export class FakeServer {
 
   /** Fails the next request, or the next one to `path`. */
   failNextRequest(failure: ForcedFailure, path?: string): void {
-    this.interceptions.push({ path, respond: (request, proceed) => this.fail(failure, request, proceed) });
+    this.interceptions.push({
+      path,
+      respond: (request, proceed) => this.simulateFailure(failure, request, proceed),
+    });
   }
 
   /** Applies the next request to `path`, and runs `action` before its response leaves. */
@@ -169,9 +172,9 @@ export class FakeServer {
     this.state.database = { ...structuredClone(backup), epoch };
   }
 
-  private async route(request: Request, body: unknown): Promise<Response> {
+  private async routeRequest(request: Request, body: unknown): Promise<Response> {
     const { pathname, searchParams: query } = new URL(request.url);
-    const getUser = () => authenticate(this.state, request);
+    const getUser = () => authenticateRequest(this.state, request);
     try {
       for (const route of this.routes) {
         const params = matchRoute(route, request.method, pathname);
@@ -188,7 +191,7 @@ export class FakeServer {
     }
   }
 
-  private async fail(
+  private async simulateFailure(
     failure: ForcedFailure,
     request: Request,
     proceed: () => Promise<Response>,

@@ -22,7 +22,7 @@ export function createSession(
   return { accessToken, refreshToken, user, entitlement };
 }
 
-export function authenticate(state: FakeState, request: Request): FakeUser {
+export function authenticateRequest(state: FakeState, request: Request): FakeUser {
   const token = request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
   const session = token.startsWith(ACCESS_TOKEN_PREFIX) && state.sessionsByToken.get(token);
   if (!session) {

@@ -20,7 +20,7 @@ export interface Batch {
   author: FakeUser;
   isOwner: boolean;
   /** Readings whose deletion lost against a later edit. They keep their additions. */
-  survivingReadingIds: Set<string>;
+  retainedReadingIds: Set<string>;
 }
 
 export function listParentKeys({ type, record }: TypedRecord): string[] {
@@ -102,10 +102,10 @@ function checkState(batch: Batch, change: Change, row: Row | undefined): Outcome
 }
 
 function updateRow(batch: Batch, change: Change, row: Row): Outcome['status'] {
-  const { state, author, survivingReadingIds } = batch;
+  const { state, author, retainedReadingIds } = batch;
   const isDeletion = !isLive(change.record);
-  const isSurviving = change.type === 'addition' && survivingReadingIds.has(change.record.readingId);
-  if (isDeletion && (!isLive(row.record) || isSurviving)) {
+  const isRetained = change.type === 'addition' && retainedReadingIds.has(change.record.readingId);
+  if (isDeletion && (!isLive(row.record) || isRetained)) {
     return 'stale';
   }
   const { status, record } = mergeChange(change, row, author, getServerTime(state));
@@ -114,7 +114,7 @@ function updateRow(batch: Batch, change: Change, row: Row): Outcome['status'] {
     putRow(state, { ...pairWithType(row.type, record), propertyId: row.propertyId, submittedUpdatedAt });
   }
   if (status === 'stale' && isDeletion && change.type === 'reading') {
-    survivingReadingIds.add(record.id);
+    retainedReadingIds.add(record.id);
   }
   return status;
 }

@@ -112,7 +112,7 @@ function applyPush(
     propertyId,
     author,
     isOwner: role === 'owner',
-    survivingReadingIds: new Set(),
+    retainedReadingIds: new Set(),
   };
   const outcomes = changes.map((change) => {
     const outcome = outcomesByChangeId.get(change.changeId) ?? applyChange(batch, change);

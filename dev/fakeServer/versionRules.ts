@@ -7,8 +7,20 @@ import type { Change } from '../../src/store/storage/outbox';
 import type { FakeUser, Row } from './state';
 
 const METADATA_FIELDS = new Set([
-  ...['id', 'poolId', 'createdAt', 'updatedAt', 'ownerId', 'seatLimit', 'lsi', 'source', 'history'],
-  ...['createdBy', 'updatedBy', 'updatedByName', 'receivedAt', 'hasLostConflict'],
+  'id',
+  'poolId',
+  'createdAt',
+  'updatedAt',
+  'ownerId',
+  'seatLimit',
+  'lsi',
+  'source',
+  'history',
+  'createdBy',
+  'updatedBy',
+  'updatedByName',
+  'receivedAt',
+  'hasLostConflict',
 ]);
 
 function serializeContent(record: AnyRecord | ReadingVersion): string {
@@ -24,8 +36,8 @@ function getAuthorship({
   return { updatedBy: id, updatedByName: displayName || email };
 }
 
-function capStamp(stamp: string, serverTime: string): string {
-  return stamp < serverTime ? stamp : serverTime;
+function capTimestamp(timestamp: string, serverTime: string): string {
+  return timestamp < serverTime ? timestamp : serverTime;
 }
 
 export function isDirectSuccessor({ baseUpdatedAt }: Change, row: Row): boolean {
@@ -35,8 +47,8 @@ export function isDirectSuccessor({ baseUpdatedAt }: Change, row: Row): boolean 
 /** Returns `applied` if `change` repeats the current version, and `stale` if one in the history. */
 export function findKnownVersion({ record }: Change, row: Row): 'applied' | 'stale' | null {
   const content = serializeContent(record);
-  const hasCurrentStamp = [row.record.updatedAt, row.submittedUpdatedAt].includes(record.updatedAt);
-  if (hasCurrentStamp && content === serializeContent(row.record)) {
+  const hasCurrentTimestamp = [row.record.updatedAt, row.submittedUpdatedAt].includes(record.updatedAt);
+  if (hasCurrentTimestamp && content === serializeContent(row.record)) {
     return 'applied';
   }
   const history = row.type === 'reading' ? row.record.history : [];
@@ -53,7 +65,7 @@ export function createRecord(
 ): TypedRecord {
   return pairWithType(type, {
     ...record,
-    updatedAt: capStamp(record.updatedAt, serverTime),
+    updatedAt: capTimestamp(record.updatedAt, serverTime),
     ...(type === 'property' && { ownerId: author.id, seatLimit: author.entitlement.seatLimit }),
     ...(type === 'reading' && {
       ...getAuthorship(author),
@@ -77,7 +89,7 @@ function appendToHistory(winner: AnyRecord, loser: AnyRecord, hasLostConflict: b
 }
 
 function buildIncomingVersion(change: Change, row: Row, author: FakeUser, serverTime: string): AnyRecord {
-  const cappedMs = Date.parse(capStamp(change.record.updatedAt, serverTime));
+  const cappedMs = Date.parse(capTimestamp(change.record.updatedAt, serverTime));
   const earliestMs = isDirectSuccessor(change, row) ? Date.parse(row.record.updatedAt) + 1 : 0;
   const { type, record: current } = row;
   return {

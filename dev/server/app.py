@@ -1,4 +1,4 @@
-"""Builds the application with stand-ins for everything outside this machine."""
+"""Builds the application with a stand-in for each external service."""
 
 import os
 import re

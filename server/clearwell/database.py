@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any, ClassVar, Literal
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Double, MetaData, Text, func, make_url, select
+from sqlalchemy import URL, ColumnElement, DateTime, Double, MetaData, Text, func, make_url, select
 from sqlalchemy.orm import DeclarativeBase
 
 ENGINE_OPTIONS = {
@@ -41,4 +41,13 @@ def build_engine_url(database_url: str) -> URL:
 
 def acquire_advisory_lock(name: str) -> None:
     """Locks `name` until the transaction ends. It serializes the writers of a row that does not exist yet."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    db.session.execute(select(func.pg_advisory_xact_lock(_build_lock_key(name))))
+
+
+def try_advisory_lock(name: str) -> bool:
+    """Locks `name` until the transaction ends. Returns False at once if another transaction holds it."""
+    return bool(db.session.scalar(select(func.pg_try_advisory_xact_lock(_build_lock_key(name)))))
+
+
+def _build_lock_key(name: str) -> ColumnElement[int]:
+    return func.hashtextextended(name, 0)

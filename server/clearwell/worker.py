@@ -43,7 +43,7 @@ def run_job(app: Flask, job: Callable[[], None]) -> None:
             job()
             db.session.commit()
         except OperationalError as error:
-            logger.warning("Job %s waits for its next run: %s", job.__name__, error.orig)
+            logger.warning("Job %s failed, retrying in its next run: %s", job.__name__, error.orig)
 
 
 def start_scheduler(app: Flask) -> BackgroundScheduler:

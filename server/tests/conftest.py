@@ -8,10 +8,11 @@ from clearwell.database import Base, db
 from clearwell.rate_limits.limiter import DatabaseRateLimiter
 from clearwell.services import Services
 from clearwell.settings import Settings
+from tests.fakes.clock import FakeClock
+from tests.fakes.mailer import FakeMailer
 from tests.support.accounts import add_member, create_client, create_user
 from tests.support.client import ApiClient
 from tests.support.environment import REQUIRED_SETTINGS, create_temporary_database
-from tests.support.fakes import FakeClock, FakeMailer
 from tests.support.records import build_change, build_pool, build_property, build_reading
 
 
@@ -76,7 +77,7 @@ def owner_client(owner):
 @pytest.fixture
 def property_record(owner_client):
     record = build_property()
-    return owner_client.save(record["id"], build_change("property", record))
+    return owner_client.save_changes(record["id"], build_change("property", record))
 
 
 @pytest.fixture
@@ -86,12 +87,12 @@ def property_id(property_record):
 
 @pytest.fixture
 def pool(owner_client, property_id):
-    return owner_client.save(property_id, build_change("pool", build_pool(property_id)))
+    return owner_client.save_changes(property_id, build_change("pool", build_pool(property_id)))
 
 
 @pytest.fixture
 def reading(owner_client, property_id, pool):
-    return owner_client.save(property_id, build_change("reading", build_reading(pool)))
+    return owner_client.save_changes(property_id, build_change("reading", build_reading(pool)))
 
 
 @pytest.fixture
@@ -114,5 +115,5 @@ def viewer_client(property_id):
 
 
 @pytest.fixture
-def stranger_client(app):
-    return create_client(create_user("stranger@example.com"))
+def non_member_client(app):
+    return create_client(create_user("non-member@example.com"))

@@ -14,7 +14,7 @@ from tests.support.accounts import add_member, create_client, create_user
 from tests.support.billing import SEATS_25
 from tests.support.records import build_change, build_deletion, build_edit
 
-CALLERS = ("owner", "editor", "viewer", "pending", "revoked", "stranger", "anonymous")
+CALLERS = ("owner", "editor", "viewer", "pending", "revoked", "non_member", "anonymous")
 
 OWNER_ONLY = (200, 403, 403, 403, 403, 403, 401)
 MEMBERS_ONLY = (200, 200, 200, 403, 403, 403, 401)
@@ -86,21 +86,21 @@ def invite(property_id):
 
 
 @pytest.fixture
-def clients(owner, owner_client, editor_client, viewer_client, invite, stranger_client, client, property_id):
+def clients(
+    owner, owner_client, editor_client, viewer_client, invite, non_member_client, client, property_id
+):
     grant_product(owner, SEATS_25)
     revoked_user = create_user("revoked@example.com")
     add_member(property_id, revoked_user, "editor", "revoked")
-    pending_client, revoked_client = (
-        create_client(create_user(invite.invite_email)),
-        create_client(revoked_user),
-    )
+    pending_client = create_client(create_user(invite.invite_email))
+    revoked_client = create_client(revoked_user)
     return (
         owner_client,
         editor_client,
         viewer_client,
         pending_client,
         revoked_client,
-        stranger_client,
+        non_member_client,
         client,
     )
 
@@ -120,16 +120,16 @@ def build_url(property_id, invite):
 def build_record(property_record, pool, reading):
     parents = {"pool": property_record["id"], "addition": reading}
 
-    def build(record_type):
+    def build_typed_record(record_type):
         if record_type == "property":
             return property_record
         return getattr(records, f"build_{record_type}")(parents.get(record_type, pool))
 
-    return build
+    return build_typed_record
 
 
 def assert_results(clients, expected_results, send_request, success):
-    """Sends the refused requests first, so that no success changes what they meet."""
+    """Sends the refused requests first, so that no successful one changes the state before them."""
     cases = sorted(zip(CALLERS, clients, expected_results, strict=True), key=lambda case: case[2] == success)
     results = {caller: send_request(client) for caller, client, _ in cases}
     assert results == dict(zip(CALLERS, expected_results, strict=True))
@@ -153,20 +153,23 @@ def test_table_lists_every_record_type():
 
 
 @pytest.mark.parametrize("route", PROTECTED_ROUTES)
-def test_protected_route(clients, build_url, property_id, pool, route):
+def test_protected_route_returns_the_expected_status_to_each_caller(
+    clients, build_url, property_id, pool, route
+):
     method, rule = route.split()
     # Routes ignore unknown fields, so one body and one query are valid for all of them.
     query = {"propertyId": property_id, "since": 0}
     body = {
-        **{"propertyId": property_id, "changes": [build_change("reading", records.build_reading(pool))]},
-        **{"email": "staff@example.com", "role": "viewer", "displayName": "Pool staff"},
-        **{
-            "code": "000000",
-            "requestId": uuid4(),
-            "store": "apple",
-            "productId": SEATS_25,
-            "token": "forged",
-        },
+        "propertyId": property_id,
+        "changes": [build_change("reading", records.build_reading(pool))],
+        "email": "staff@example.com",
+        "role": "viewer",
+        "displayName": "Pool staff",
+        "code": "000000",
+        "requestId": uuid4(),
+        "store": "apple",
+        "productId": SEATS_25,
+        "token": "forged",
     }
 
     def send_request(client):
@@ -177,7 +180,7 @@ def test_protected_route(clients, build_url, property_id, pool, route):
 
 
 @pytest.mark.parametrize("route", PUBLIC_ROUTES)
-def test_public_route(clients, build_url, route):
+def test_public_route_returns_one_status_to_every_caller(clients, build_url, route):
     method, rule = route.split()
 
     statuses = {client.open(build_url(rule), method=method, json={}).status_code for client in clients}
@@ -187,13 +190,15 @@ def test_public_route(clients, build_url, route):
 
 @pytest.mark.parametrize("record_type", WRITES_BY_RECORD_TYPE)
 @pytest.mark.parametrize("action", ["create", "edit", "delete"])
-def test_record_write(clients, owner_client, build_record, property_id, record_type, action):
+def test_record_write_has_the_expected_result_for_each_caller(
+    clients, owner_client, build_record, property_id, record_type, action
+):
     def send_change(client):
         record = build_record(record_type)
         if action == "create" and record_type != "property":
             change = build_change(record_type, record)
         else:
-            stored_record = owner_client.save(property_id, build_change(record_type, record))
+            stored_record = owner_client.save_changes(property_id, build_change(record_type, record))
             change = (build_deletion if action == "delete" else build_edit)(record_type, stored_record)
         response = client.post("/sync/push", json={"propertyId": property_id, "changes": [change]})
         if response.status_code != 200:

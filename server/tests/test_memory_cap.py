@@ -1,4 +1,4 @@
-"""Each limit refuses, in a production process that has no memory for what it would refuse."""
+"""Each size limit holds in a production process whose memory is smaller than the oversized input."""
 
 import http.client
 import json
@@ -38,7 +38,7 @@ def address(database_url):
 
 @pytest.fixture
 def send_request(address, owner_client):
-    def send(method, path, body=b"", **headers):
+    def send_raw_request(method, path, body=b"", **headers):
         """Returns the status. `body` is sent as it is, so it may be less than `headers` announce."""
         is_form = path in PAGE_PATHS
         headers |= {
@@ -49,7 +49,7 @@ def send_request(address, owner_client):
             connection.request(method, path.format(propertyId=uuid4(), membershipId=uuid4()), body, headers)
             return connection.getresponse().status
 
-    return send
+    return send_raw_request
 
 
 def build_push(property_id, changes):
@@ -92,6 +92,9 @@ def test_push_survives_a_field_that_fills_the_body(send_request, property_id, po
     assert send_request("POST", "/sync/push", body) == 200
 
 
-def test_oversized_request_line_and_header_are_refused(send_request):
+def test_oversized_request_line_is_refused(send_request):
     assert send_request("GET", f"/sync/pull?since={'1' * 10_000}") == 400
+
+
+def test_oversized_header_is_refused(send_request):
     assert send_request("GET", "/sync/status", Cookie="a" * 10_000) == 431

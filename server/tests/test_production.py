@@ -86,7 +86,7 @@ def test_code_that_the_worker_mails_signs_in(environment, base_url, smtp_server)
     request = request_code(base_url).json()
 
     with (
-        smtp_server.run("none") as deliveries,
+        smtp_server.accept_mail("none") as deliveries,
         run_process(sys.executable, "-m", "clearwell.worker", env=environment) as worker,
     ):
         wait_until(lambda: db.session.scalar(select(QueuedMail.id)) is None)
@@ -114,6 +114,6 @@ def test_push_that_a_killed_process_began_applies_once_when_repeated(
     assert isinstance(interrupted_push.exception(), requests.ConnectionError)
     assert owner_client.pull_records(property_id, "readings") == []
 
-    owner_client.save(property_id, *changes)
+    owner_client.save_changes(property_id, *changes)
 
     assert len(owner_client.pull_records(property_id, "readings")) == 3

@@ -19,8 +19,8 @@ export function TestLogins(): ReactElement {
   const [mail, setMail] = useState<Mail>();
 
   useEffect(() => {
-    const poll = (): void => void fetchLatestCodeMail().then(setMail, () => setMail(undefined));
-    const timer = setInterval(poll, MAILBOX_POLL_INTERVAL_MS);
+    const pollMailbox = (): void => void fetchLatestCodeMail().then(setMail, () => setMail(undefined));
+    const timer = setInterval(pollMailbox, MAILBOX_POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

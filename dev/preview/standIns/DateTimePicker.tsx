@@ -10,7 +10,7 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const { title, mode, valueMs, maximumMs = Infinity } = props;
   const [date, setDate] = useState(moment(valueMs).format(DATE_FORMAT));
   const [time, setTime] = useState(moment(valueMs).format(TIME_FORMAT));
-  const chosen = moment(`${date}T${time}`, moment.HTML5_FMT.DATETIME_LOCAL, true);
+  const selectedTime = moment(`${date}T${time}`, moment.HTML5_FMT.DATETIME_LOCAL, true);
   const maximumDate = Number.isFinite(maximumMs) ? moment(maximumMs).format(DATE_FORMAT) : undefined;
 
   return (
@@ -22,13 +22,18 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
             {mode !== 'time' && (
               <label>
                 Date
-                <input type="date" value={date} max={maximumDate} onChange={(e) => setDate(e.target.value)} />
+                <input
+                  type="date"
+                  value={date}
+                  max={maximumDate}
+                  onChange={(event) => setDate(event.target.value)}
+                />
               </label>
             )}
             {mode !== 'date' && (
               <label>
                 Time
-                <input type="time" value={time} onChange={(e) => setTime(e.target.value)} />
+                <input type="time" value={time} onChange={(event) => setTime(event.target.value)} />
               </label>
             )}
           </div>
@@ -36,8 +41,8 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
             <button onClick={() => props.onCancel()}>Cancel</button>
             <button
               className="primary"
-              disabled={!chosen.isValid()}
-              onClick={() => props.onConfirm(Math.min(chosen.valueOf(), maximumMs))}
+              disabled={!selectedTime.isValid()}
+              onClick={() => props.onConfirm(Math.min(selectedTime.valueOf(), maximumMs))}
             >
               Done
             </button>

@@ -9,7 +9,7 @@ const OFFERS: Offer[] = [
   { productId: 'app.clearwell.pro.seats25', price: '$39.99', period: 'P1M' },
 ];
 
-/** The development server plays the store's side: it issues receipts that its own verifier accepts. */
+/** The development server acts as the store: it issues receipts that its own verifier accepts. */
 async function issueReceipt(productId: string, userId: string): Promise<Receipt> {
   const response = await fetch(`${API_URL}/dev/store/purchases`, {
     method: 'POST',

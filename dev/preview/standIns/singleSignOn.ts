@@ -21,18 +21,18 @@ async function createCodeChallenge(codeVerifier: string): Promise<string> {
 /** Resolves with the query that `sso.html` received, or with null if the user closes `popup`. */
 function waitForRedirect(popup: Window): Promise<URLSearchParams | null> {
   return new Promise((resolve) => {
-    const finish = (query: URLSearchParams | null): void => {
-      clearInterval(closePoll);
+    const closePopup = (query: URLSearchParams | null): void => {
+      clearInterval(pollTimer);
       window.removeEventListener('message', handleMessage);
       popup.close();
       resolve(query);
     };
     const handleMessage = (event: MessageEvent<{ singleSignOnQuery: string }>): void => {
       if (event.source === popup && event.origin === location.origin) {
-        finish(new URLSearchParams(event.data.singleSignOnQuery));
+        closePopup(new URLSearchParams(event.data.singleSignOnQuery));
       }
     };
-    const closePoll = setInterval(() => popup.closed && finish(null), CLOSE_POLL_INTERVAL_MS);
+    const pollTimer = setInterval(() => popup.closed && closePopup(null), CLOSE_POLL_INTERVAL_MS);
     window.addEventListener('message', handleMessage);
   });
 }

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from datetime import datetime, time, timedelta
 from random import Random
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
 from clearwell.records.schemas import PARAMETER_FIELD_NAMES
@@ -24,10 +24,20 @@ NOTES = (
     "Opened a new bottle of reagent.",
     "Water clear, main drain visible.",
 )
-EDITED_DAYS_AGO, MISSED_DAYS_AGO, CLOSED_DAYS_AGO, INCIDENT_DAYS_AGO = 2, 5, 8, 13
+EDITED_DAYS_AGO = 2
+MISSED_DAYS_AGO = 5
+CLOSED_DAYS_AGO = 8
+INCIDENT_DAYS_AGO = 13
 # Fluid ounces in 10,000 gallons.
-CHLORINE_PER_PPM, ACID_PER_PH_UNIT = 10.7, 33
+CHLORINE_PER_PPM = 10.7
+ACID_PER_PH_UNIT = 33
 EMPTY_READING = dict.fromkeys([*PARAMETER_FIELD_NAMES, "isDrainVisible", "isBackwashed", "editorInitials"])
+
+
+class WaterTest(NamedTuple):
+    days_ago: int
+    index_in_day: int
+    taken_at: datetime
 
 
 class ChangeGenerator:
@@ -60,14 +70,16 @@ class ChangeGenerator:
             identity = {"id": uuid5(pool_id, parameter), "poolId": pool_id, "parameter": parameter}
             limits = dict(zip(("min", "ideal", "max"), target_range, strict=True))
             yield self._build_change("target", created_at, {**identity, **limits})
+        yield from self._generate_tests(pool, pool_id)
+
+    def _generate_tests(self, pool: PoolProfile, pool_id: UUID) -> Iterator[Change]:
         tests = list(self._list_tests(pool))
+        staff_initials = self._profile.staff_initials
         for days_ago, test_index, taken_at in tests:
-            initials = self._profile.staff_initials[
-                (days_ago + test_index) % len(self._profile.staff_initials)
-            ]
+            initials = staff_initials[(days_ago + test_index) % len(staff_initials)]
             offset_minutes = (taken_at.utcoffset() or timedelta()) // timedelta(minutes=1)
             entry = {"poolId": pool_id, "initials": initials, "utcOffsetMinutes": offset_minutes}
-            is_latest = taken_at == tests[-1][2]
+            is_latest = taken_at == tests[-1].taken_at
             is_full_test = is_latest or (test_index == 0 and days_ago % 7 == 0)
             values = generate_values(pool, taken_at.timestamp() / 86_400, is_full_test, self._random)
             if is_latest:
@@ -77,8 +89,7 @@ class ChangeGenerator:
             else:
                 yield from self._generate_routine_test(pool, entry, taken_at, values)
 
-    def _list_tests(self, pool: PoolProfile) -> Iterator[tuple[int, int, datetime]]:
-        """Yields the age in days, the index within its day and the local time of each test."""
+    def _list_tests(self, pool: PoolProfile) -> Iterator[WaterTest]:
         for days_ago in reversed(range(0, self._day_count, pool.days_between_tests)):
             if pool.has_recent_events and days_ago == MISSED_DAYS_AGO:
                 continue
@@ -87,7 +98,7 @@ class ChangeGenerator:
                 scheduled_at = datetime.combine(day, time.fromisoformat(time_of_day)).astimezone()
                 taken_at = scheduled_at + timedelta(minutes=self._random.randint(0, 12))
                 if taken_at <= self._now:
-                    yield days_ago, test_index, taken_at
+                    yield WaterTest(days_ago, test_index, taken_at)
 
     def _generate_routine_test(
         self, pool: PoolProfile, entry: Fields, taken_at: datetime, values: Values
@@ -189,8 +200,8 @@ class ChangeGenerator:
         fields: Fields,
         base_updated_at: datetime | None = None,
     ) -> Change:
-        stamps = {"createdAt": created_at, "updatedAt": created_at, "deletedAt": None}
-        record = {"id": self._generate_id(), **stamps, **fields}
+        timestamps = {"createdAt": created_at, "updatedAt": created_at, "deletedAt": None}
+        record = {"id": self._generate_id(), **timestamps, **fields}
         return Change.model_validate(
             {
                 "changeId": self._generate_id(),

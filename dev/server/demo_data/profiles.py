@@ -48,9 +48,15 @@ class PoolProfile:
     def build_pool_fields(self) -> dict[str, Any]:
         is_spa = self.kind == "spa"
         closure_limits = {
-            **{"fcMin": 3 if is_spa else 1, "fcMinWithCya": 3 if is_spa else 2, "fcMax": 10},
-            **{"bromineMin": 4 if is_spa else 3, "bromineMax": 8},
-            **{"phMin": 6.5, "phMax": 8, "cyaToFcRatioMax": 45, "tempFMax": 104},
+            "fcMin": 3 if is_spa else 1,
+            "fcMinWithCya": 3 if is_spa else 2,
+            "fcMax": 10,
+            "bromineMin": 4 if is_spa else 3,
+            "bromineMax": 8,
+            "phMin": 6.5,
+            "phMax": 8,
+            "cyaToFcRatioMax": 45,
+            "tempFMax": 104,
         }
         return {
             "name": self.name,

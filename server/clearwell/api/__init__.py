@@ -1,1 +1,1 @@
-"""HTTP plumbing that every domain shares."""
+"""Route declaration, validation, errors and response handling that every domain shares."""

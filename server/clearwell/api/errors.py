@@ -1,4 +1,4 @@
-"""Every failure leaves the API as an `ErrorBody`."""
+"""Converts every failure to a response with an `ErrorBody`."""
 
 import logging
 
@@ -32,7 +32,7 @@ class ErrorBody(Schema):
 
 
 class ApiError(Exception):
-    """A refusal with a stable `code`. The transaction of the request is rolled back."""
+    """An error response with a stable `code`. The transaction of the request is rolled back."""
 
     def __init__(self, status: int, code: str, message: str, retry_after_seconds: int | None = None) -> None:
         super().__init__(message)

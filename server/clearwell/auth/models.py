@@ -33,7 +33,7 @@ class User(Base):
 
 
 class RetiredUserId(Base):
-    """All that remains of a deleted account: a keyed hash of its id."""
+    """The tombstone of a deleted account: a keyed hash of its id."""
 
     __tablename__ = "retired_user_ids"
 

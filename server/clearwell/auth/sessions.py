@@ -32,7 +32,7 @@ def rotate_refresh_token(refresh_token: str) -> Session:
         raise ApiError(401, "invalid_refresh_token", "refreshToken is unknown, revoked or expired.")
     if token_hash not in (session.current_token_hash, session.parent_token_hash):
         db.session.delete(session)
-        # The revocation must outlast the rollback of the failing request.
+        # The revocation must be committed before the rollback of the failing request.
         db.session.commit()
         raise ApiError(401, "invalid_refresh_token", "refreshToken was already used.")
     session.parent_token_hash = token_hash

@@ -1,4 +1,3 @@
-from itertools import count
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -35,13 +34,13 @@ def delete_user(user: User) -> None:
 
 
 def _derive_user_id(email: str) -> UUID:
-    """Phones and store receipts know an account by its id, so one that a backup lacks must get it back."""
-    candidates = (
-        UUID(bytes=compute_keyed_hash("user-id", f"{index}:{email}")[:16], version=4) for index in count()
-    )
-    return next(
-        user_id for user_id in candidates if not db.session.get(RetiredUserId, _hash_user_id(user_id))
-    )
+    """The id is deterministic, so that an account missing from a backup matches its devices and receipts."""
+    index = 0
+    while True:
+        user_id = UUID(bytes=compute_keyed_hash("user-id", f"{index}:{email}")[:16], version=4)
+        if db.session.get(RetiredUserId, _hash_user_id(user_id)) is None:
+            return user_id
+        index += 1
 
 
 def _hash_user_id(user_id: UUID) -> bytes:

@@ -12,7 +12,7 @@ from clearwell.billing.plans import SEATS_BY_PRODUCT_ID
 from clearwell.context import get_current_time
 from clearwell.database import db
 from clearwell.notifications import notify_account_changed, notify_property_changed
-from clearwell.properties.changes import lock_property, stamp_rows
+from clearwell.properties.changes import assign_sequences, lock_property
 from clearwell.properties.models import Property
 
 FREE_ENTITLEMENT = Entitlement(pro_until=None, seat_limit=0, product_id=None, store=None, will_renew=False)
@@ -30,12 +30,12 @@ def refresh_entitlement(user_id: UUID) -> None:
     now = get_current_time()
     subscriptions = db.session.scalars(select(Subscription).filter_by(user_id=user_id, is_replaced=False))
     entitlements = [_build_entitlement(subscription, now) for subscription in subscriptions]
-    best = max(
+    highest_entitlement = max(
         (entitlement for entitlement in entitlements if entitlement.pro_until),
         key=lambda entitlement: (entitlement.seat_limit, entitlement.pro_until),
         default=FREE_ENTITLEMENT,
     )
-    apply_entitlement(user, best)
+    apply_entitlement(user, highest_entitlement)
 
 
 def apply_entitlement(user: User, entitlement: Entitlement) -> None:
@@ -48,13 +48,13 @@ def apply_entitlement(user: User, entitlement: Entitlement) -> None:
     for property_row in filter(None, map(lock_property, property_ids.all())):
         if property_row.seat_limit != entitlement.seat_limit:
             property_row.seat_limit = entitlement.seat_limit
-            stamp_rows(property_row, [property_row])
-        # Members share the owner's Pro, and learn of it at their next sync.
+            assign_sequences(property_row, [property_row])
+        # Members share the owner's Pro, and receive it with their next sync.
         notify_property_changed(property_row.id)
 
 
 def expire_entitlements() -> None:
-    """Takes the seats from users whose Pro has run out, each in its own transaction."""
+    """Removes the seats of users whose Pro has expired, each in its own transaction."""
     is_outdated = (User.pro_until <= get_current_time()) & ((User.seat_limit > 0) | User.will_renew)
     for user_id in db.session.scalars(select(User.id).where(is_outdated)).all():
         refresh_entitlement(user_id)

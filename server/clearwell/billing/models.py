@@ -9,7 +9,7 @@ from clearwell.database import Base
 
 
 class Subscription(Base):
-    """The latest that a store has said about one subscription. See `Purchase` for the shared columns."""
+    """The latest reported state of one subscription. See `Purchase` for the shared columns."""
 
     __tablename__ = "subscriptions"
 

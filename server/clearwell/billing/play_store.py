@@ -105,6 +105,7 @@ def _build_purchase(token: str, subscription: _Subscription, now: datetime) -> P
     if item.product_id not in SEATS_BY_PRODUCT_ID:
         raise InvalidReceiptError(f"productId {item.product_id!r} is unknown")
     is_paid = subscription.subscription_state in PAID_STATES
+    is_unacknowledged = subscription.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
     return Purchase(
         store="google",
         store_key=token,
@@ -117,6 +118,5 @@ def _build_purchase(token: str, subscription: _Subscription, now: datetime) -> P
         is_test=subscription.test_purchase is not None,
         renewal=Renewal(will_renew=any(item.will_renew for item in subscription.line_items)),
         replaced_store_key=subscription.linked_purchase_token if is_paid else None,
-        needs_acknowledgement=is_paid
-        and subscription.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING",
+        needs_acknowledgement=is_paid and is_unacknowledged,
     )

@@ -1,4 +1,4 @@
-"""What a store says about a subscription, in a form that is the same for both stores."""
+"""The state of a subscription, in one form for both stores."""
 
 from dataclasses import dataclass
 from datetime import datetime

@@ -26,7 +26,7 @@ def record_purchase(purchase: Purchase, claimant: User | None = None) -> Subscri
     if claimant is not None and owner_id not in (None, claimant.id):
         raise ApiError(409, "purchase_of_other_account", "The purchase belongs to another account.")
     owner = claimant or (db.session.get(User, owner_id) if owner_id else None)
-    replaced = _retire_replaced_subscription(purchase)
+    replaced = _mark_replaced_subscription(purchase)
     affected_user_ids = {row.user_id for row in (subscription, replaced) if row}
 
     subscription = subscription or _build_subscription(purchase)
@@ -76,7 +76,7 @@ def _find_owner_id(subscription: Subscription | None, purchase: Purchase) -> UUI
     return subscription.user_id
 
 
-def _retire_replaced_subscription(purchase: Purchase) -> Subscription | None:
+def _mark_replaced_subscription(purchase: Purchase) -> Subscription | None:
     if purchase.replaced_store_key is None:
         return None
     replaced = db.session.get(Subscription, (purchase.store, purchase.replaced_store_key))

@@ -62,7 +62,7 @@ class Gateway:
                 port,
                 max_size=MAX_MESSAGE_BYTES,
                 compression=None,
-                process_request=_answer_health_check,
+                process_request=_handle_health_check,
             ) as server:
                 yield server
             listener.cancel()
@@ -113,7 +113,7 @@ class Gateway:
         if change["type"] == "accountChanged":
             self._send_hint([UUID(change["userId"])], ACCOUNT_CHANGED)
         elif self._connections_by_user_id:
-            # Members are read for each hint, so a removed member hears nothing from that moment on.
+            # Members are read for each hint, so a removed member receives none after the removal.
             self._send_hint(
                 await asyncio.to_thread(self._list_member_ids, UUID(change["propertyId"])), change
             )
@@ -133,5 +133,5 @@ class Gateway:
             return list(filter(None, db.session.scalars(statement)))
 
 
-def _answer_health_check(connection: ServerConnection, request: Request) -> Response | None:
+def _handle_health_check(connection: ServerConnection, request: Request) -> Response | None:
     return connection.respond(HTTPStatus.OK, "ok\n") if request.path == "/health" else None

@@ -36,7 +36,7 @@ async def listen_for_changes(
 
 
 async def _open_connection(database_url: str) -> psycopg.AsyncConnection:
-    # A listener never writes, so only TCP keepalives reveal that the server has vanished.
+    # A listener never writes, so only TCP keepalives detect a half-open connection.
     return await psycopg.AsyncConnection.connect(
         database_url,
         autocommit=True,

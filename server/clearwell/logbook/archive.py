@@ -4,17 +4,17 @@ import logging
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import OperationalError
 
 from clearwell.auth.models import User
 from clearwell.context import get_current_time
-from clearwell.database import db
+from clearwell.database import db, try_advisory_lock
+from clearwell.logbook.builder import LogbookTooLargeError, build_logbook, get_file_name
 from clearwell.logbook.display.times import get_next_month
 from clearwell.logbook.models import LogbookArchive
 from clearwell.logbook.pdf.document import render_pdf
-from clearwell.logbook.service import LogbookTooLargeError, build_logbook, get_file_name
 from clearwell.mail.message import Attachment, Mail
 from clearwell.mail.outbox import queue_mail
 from clearwell.properties.models import Property
@@ -37,7 +37,9 @@ def queue_monthly_archives() -> None:
             raise
         except Exception:
             db.session.rollback()
-            logger.exception("Archive of property %s for %s waits for the next run", property_id, month)
+            logger.exception(
+                "Archive of property %s for %s failed, retrying in the next run", property_id, month
+            )
 
 
 def _get_last_ended_month() -> date:
@@ -61,10 +63,8 @@ def _select_due_properties(month: date) -> Select[Property, str]:
 
 
 def _queue_archive(property_id: UUID, month: date) -> None:
-    # The lock only spares other workers the rendering. The insert below decides who queues the mail.
-    if not db.session.scalar(
-        select(func.pg_try_advisory_xact_lock(func.hashtextextended(f"archive:{property_id}", 0)))
-    ):
+    # The lock only avoids duplicate rendering. The insert below decides which worker queues the mail.
+    if not try_advisory_lock(f"archive:{property_id}"):
         return
     due_row = db.session.execute(_select_due_properties(month).where(Property.id == property_id)).first()
     if due_row is None:

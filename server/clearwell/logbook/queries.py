@@ -68,7 +68,7 @@ def load_pool_records(pool: Pool, month: date) -> PoolRecords:
 def _load_rows(model: type[RowT], pool: Pool, condition: ColumnElement[bool]) -> Sequence[RowT]:
     query = (
         select(model)
-        .where(_is_live_in(model, pool), condition)
+        .where(_is_undeleted_in_pool(model, pool), condition)
         .order_by(EVENT_TIME_COLUMNS[model], model.created_at, model.id)
     )
     return db.session.scalars(query).all()
@@ -77,7 +77,7 @@ def _load_rows(model: type[RowT], pool: Pool, condition: ColumnElement[bool]) ->
 def _load_targets(pool: Pool) -> dict[ParameterId, TargetRange]:
     return {
         target.parameter: TargetRange(target.min, target.max)
-        for target in db.session.scalars(select(Target).where(_is_live_in(Target, pool)))
+        for target in db.session.scalars(select(Target).where(_is_undeleted_in_pool(Target, pool)))
         if target.min is not None and target.max is not None
     }
 
@@ -86,7 +86,7 @@ def _get_pool_today(pool: Pool) -> date:
     """The pool's zone is that of its latest reading."""
     query = (
         select(Reading.utc_offset_minutes)
-        .where(_is_live_in(Reading, pool))
+        .where(_is_undeleted_in_pool(Reading, pool))
         .order_by(Reading.taken_at.desc())
         .limit(1)
     )
@@ -95,12 +95,13 @@ def _get_pool_today(pool: Pool) -> date:
 
 def _has_records_before(pool: Pool, month: date) -> bool:
     conditions = [
-        exists().where(_is_live_in(model, pool), _is_before(model, month)) for model in EVENT_TIME_COLUMNS
+        exists().where(_is_undeleted_in_pool(model, pool), _is_before(model, month))
+        for model in EVENT_TIME_COLUMNS
     ]
     return bool(db.session.scalar(select(or_(*conditions))))
 
 
-def _is_live_in(model: type[PoolChildRow], pool: Pool) -> ColumnElement[bool]:
+def _is_undeleted_in_pool(model: type[PoolChildRow], pool: Pool) -> ColumnElement[bool]:
     return (model.pool_id == pool.id) & model.deleted_at.is_(None)
 
 

@@ -9,10 +9,10 @@ from clearwell.database import db
 from clearwell.mail.message import Mail
 from clearwell.mail.outbox import queue_mail
 from clearwell.members.memberships import (
-    announce_membership_change,
     build_member,
     list_members,
     lock_membership,
+    notify_membership_changed,
 )
 from clearwell.members.schemas import InviteRequest, Member, MemberList
 from clearwell.properties.access import require_role
@@ -47,7 +47,7 @@ def create_invite(owner: User, property_id: UUID, invite: InviteRequest) -> Memb
     db.session.flush()
     property_row = db.session.get_one(Property, property_id)
     _send_invite_mail(owner, membership, property_row)
-    announce_membership_change(membership, property_row)
+    notify_membership_changed(membership, property_row)
     return build_member(membership, None)
 
 
@@ -77,7 +77,7 @@ def _lock_own_invite(invitee: User, membership_id: UUID) -> Membership:
     membership, property_row = lock_membership(membership_id)
     if membership.invite_email != invitee.email:
         raise ApiError(403, "forbidden", "The invite is for another email address.")
-    announce_membership_change(membership, property_row)
+    notify_membership_changed(membership, property_row)
     return membership
 
 
@@ -101,7 +101,7 @@ def _send_invite_mail(owner: User, membership: Membership, property_row: Propert
     email = membership.invite_email
     enforce_rate_limits(str(owner.id), *MAILS_PER_OWNER)
     enforce_rate_limits(f"{property_row.id}:{email}", MAILS_PER_INVITEE)
-    # Anyone can choose any display name, so the verified address stands beside it.
+    # Anyone can choose any display name, so the mail also gives the verified address.
     sender = f"{owner.display_name} ({owner.email})" if owner.display_name else owner.email
     body = (
         f"{sender} invited you to the pool logbook of {property_row.name} on Clearwell. "

@@ -36,7 +36,7 @@ def change_role(owner: User, membership_id: UUID, role: MemberRole) -> Member:
     require_role(property_row.id, owner, ["owner"])
     _reject_owner_membership(membership)
     membership.role = role
-    announce_membership_change(membership, property_row)
+    notify_membership_changed(membership, property_row)
     return build_member(membership, db.session.get(User, membership.user_id) if membership.user_id else None)
 
 
@@ -46,7 +46,7 @@ def end_membership(user: User, membership_id: UUID) -> None:
     if membership.user_id != user.id:
         require_role(property_row.id, user, ["owner"])
     _reject_owner_membership(membership)
-    announce_membership_change(membership, property_row)
+    notify_membership_changed(membership, property_row)
     if membership.status == "pending":
         db.session.delete(membership)
     else:
@@ -69,7 +69,7 @@ def lock_membership(membership_id: UUID) -> tuple[Membership, Property]:
     return membership, property_row
 
 
-def announce_membership_change(membership: Membership, property_row: Property) -> None:
+def notify_membership_changed(membership: Membership, property_row: Property) -> None:
     notify_account_changed(property_row.owner_id)
     if user_id := db.session.scalar(select(User.id).filter_by(email=membership.invite_email)):
         notify_account_changed(user_id)

@@ -1,4 +1,4 @@
-"""Every write to a property's records locks the property, then stamps the rows that it changed."""
+"""Every write to a property's records locks the property, then renumbers the changed rows."""
 
 from collections.abc import Iterable
 from uuid import UUID
@@ -10,7 +10,7 @@ from clearwell.notifications import notify_property_changed
 from clearwell.properties.models import Property
 from clearwell.records.columns import SyncedRow
 
-# A host that freezes or vanishes leaves its connections open. Its locks would block every later push.
+# A suspended or disconnected host leaves its connections open. Its locks would block every later push.
 IDLE_LOCK_TIMEOUT_MS = 30_000
 
 
@@ -31,7 +31,7 @@ def allocate_sequences(property_row: Property, count: int) -> range:
     return range(first_sequence, first_sequence + count)
 
 
-def stamp_rows(property_row: Property, rows: Iterable[SyncedRow]) -> None:
+def assign_sequences(property_row: Property, rows: Iterable[SyncedRow]) -> None:
     """Makes the next pull return `rows`, which are the locked `property_row` itself or rows below it."""
     changed_rows = list(rows)
     for row, sequence in zip(changed_rows, allocate_sequences(property_row, len(changed_rows)), strict=True):

@@ -30,12 +30,12 @@ def _anonymize_readings(property_row: Property, user_id: UUID) -> None:
     )
     reading_count = db.session.scalars(select(func.count()).where(is_authored)).one()
     sequence = func.row_number().over() + (allocate_sequences(property_row, reading_count).start - 1)
-    stamps = select(Reading.id, sequence.label("sequence")).where(is_authored).subquery()
+    numbered_rows = select(Reading.id, sequence.label("sequence")).where(is_authored).subquery()
     db.session.connection().execute(
         update(Reading)
-        .where(Reading.id == stamps.c.id)
+        .where(Reading.id == numbered_rows.c.id)
         .values(
-            sequence=stamps.c.sequence,
+            sequence=numbered_rows.c.sequence,
             created_by=func.nullif(Reading.created_by, user_id),
             updated_by=func.nullif(Reading.updated_by, user_id),
             updated_by_name=case((Reading.updated_by == user_id, None), else_=Reading.updated_by_name),

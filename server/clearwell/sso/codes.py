@@ -1,4 +1,4 @@
-"""Hands a sign-in from the browser to the app. The code is useless without the app's PKCE verifier."""
+"""Transfers a sign-in from the browser to the app. Redeeming a code requires the app's PKCE verifier."""
 
 import hmac
 import secrets
@@ -29,7 +29,7 @@ def issue_sso_code(user: User, code_challenge: str) -> str:
 
 
 def redeem_sso_code(code: str, code_verifier: str) -> User:
-    """Spends `code` even if `code_verifier` is wrong."""
+    """Deletes `code` even if `code_verifier` is wrong."""
     sso_code = db.session.scalar(delete(SsoCode).filter_by(code_hash=_hash_code(code)).returning(SsoCode))
     if (
         sso_code is None

@@ -18,7 +18,7 @@ class SsoIdentity(Base):
 
 
 class SsoCode(Base):
-    """A one-time code on its way from the browser to the app."""
+    """A one-time code that the app has not exchanged yet."""
 
     __tablename__ = "sso_codes"
 

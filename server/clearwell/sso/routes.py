@@ -22,7 +22,7 @@ def start_single_sign_on(query: AuthorizationRequest) -> Response:
     """Opened in the system browser. 400 `invalid_redirect_uri`; 404 `sso_not_configured`."""
     if query.redirect_uri not in get_settings().sso_redirect_uris:
         raise ApiError(400, "invalid_redirect_uri", "redirect_uri is not in SSO_REDIRECT_URIS.")
-    # Abandoned attempts would otherwise pile up in the cookie until the browser drops it.
+    # Abandoned attempts would otherwise accumulate in the cookie past the browser's size limit.
     session.clear()
     try:
         response = redirect_to_provider(url_for(".finish_single_sign_on", _external=True))

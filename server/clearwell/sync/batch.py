@@ -54,7 +54,7 @@ class Batch:
     purged_keys: set[RecordKey]
     changed_records: dict[RecordKey, StoredRecord] = field(default_factory=dict)
     # Readings whose deletion lost against a later edit. They keep their additions.
-    surviving_reading_ids: set[UUID] = field(default_factory=set)
+    retained_reading_ids: set[UUID] = field(default_factory=set)
 
     def find_record(self, key: RecordKey) -> SyncedRecord | None:
         """Returns None for a record of another property, too."""
@@ -77,14 +77,14 @@ class Batch:
 
     def _update_record(self, key: RecordKey, change: Change, stored: StoredRecord) -> ChangeStatus:
         record = change.record
-        is_surviving = isinstance(record, Addition) and record.reading_id in self.surviving_reading_ids
-        if record.deleted_at and (stored.record.deleted_at or is_surviving):
+        is_retained = isinstance(record, Addition) and record.reading_id in self.retained_reading_ids
+        if record.deleted_at and (stored.record.deleted_at or is_retained):
             return "stale"
         status, merged = merge_change(change, stored, self.author, self.now)
         if merged is not stored:
             self._store_record(key, merged)
         if status == "stale" and change.type == "reading" and record.deleted_at:
-            self.surviving_reading_ids.add(record.id)
+            self.retained_reading_ids.add(record.id)
         return status
 
     def _store_record(self, key: RecordKey, stored: StoredRecord) -> None:
@@ -116,7 +116,7 @@ class Batch:
     def _check_state(self, change: Change, stored: StoredRecord | None) -> RejectionReason | None:
         deleted_at = change.record.deleted_at
         if stored and stored.record.deleted_at:
-            # An edit made without knowledge of the deletion must not pass for a restore.
+            # An edit made without knowledge of the deletion must not count as a restore.
             is_restore = deleted_at is None and is_direct_successor(change, stored)
             is_concurrent_deletion = deleted_at not in (None, stored.record.deleted_at)
             if not is_restore and not is_concurrent_deletion:

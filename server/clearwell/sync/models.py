@@ -45,7 +45,7 @@ class ProcessedChange(Base):
 
 
 class PurgedId(Base):
-    """All that remains of a purged record. It keeps an outdated device from creating the record again."""
+    """The tombstone of a purged record. It keeps an outdated device from creating the record again."""
 
     __tablename__ = "purged_ids"
 

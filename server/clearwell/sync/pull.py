@@ -33,7 +33,9 @@ def build_pull_page(user: User, query: PullQuery) -> str:
     page = dict(db.session.execute(_build_page_statement(), parameters).mappings().one())
     _check_cursor(query, property_row.change_sequence, page.pop("purged_sequence"))
     records = ",".join(f'"{table_name}":[{items or ""}]' for table_name, items in page.items())
-    return f'{{"records":{{{records}}},{cursor.model_dump_json().removeprefix("{")}'
+    # The JSON from PostgreSQL is concatenated, so that Python does not parse and serialize it again.
+    cursor_fields = cursor.model_dump_json().strip("{}")
+    return '{"records":{' + records + "}," + cursor_fields + "}"
 
 
 def _check_cursor(query: PullQuery, change_sequence: int, purged_sequence: int | None) -> None:

@@ -17,7 +17,7 @@ from clearwell.records.types import RecordType
 from clearwell.sync.models import ProcessedChange, PurgedId
 
 RETENTION_PERIOD = timedelta(days=90)
-# A target's id derives from its pool and is needed again, so a target goes only with its pool.
+# A target's id derives from its pool and is needed again, so it is purged only with its pool.
 EXPIRING_DEFINITIONS = [value for key, value in RECORD_DEFINITIONS.items() if key != "target"]
 
 
@@ -60,8 +60,8 @@ def _list_affected_property_ids(cutoff: datetime) -> list[UUID]:
 
 
 def _purge_expired_children(property_row: Property, cutoff: datetime) -> None:
-    if _has_expiring_live_addition(property_row.id, cutoff):
-        # Devices show that addition and no deletion tells them of its end, so every cursor must expire.
+    if _has_expiring_undeleted_addition(property_row.id, cutoff):
+        # Devices show that addition and receive no deletion for it, so every cursor must expire.
         (property_row.purged_sequence,) = allocate_sequences(property_row, 1)
     for record_type, definition in reversed(RECORD_DEFINITIONS.items()):
         if record_type != "property":
@@ -70,7 +70,7 @@ def _purge_expired_children(property_row: Property, cutoff: datetime) -> None:
             property_row.purged_sequence = max(property_row.purged_sequence, sequence)
 
 
-def _has_expiring_live_addition(property_id: UUID, cutoff: datetime) -> bool:
+def _has_expiring_undeleted_addition(property_id: UUID, cutoff: datetime) -> bool:
     """Such an addition was logged on one device while another deleted its reading."""
     addition_id = db.session.scalar(
         select(Addition.id)
@@ -99,11 +99,11 @@ def _purge_rows(record_type: RecordType, condition: ColumnElement[bool]) -> int:
     """Replaces the matching rows by their ids. Returns their highest sequence number, or 0."""
     model = RECORD_DEFINITIONS[record_type].model
     deleted_rows = delete(model).where(condition).returning(model.id, model.sequence).cte("deleted_rows")
-    kept_ids = (
+    inserted_ids = (
         insert(PurgedId)
         .from_select(["id", "record_type"], select(deleted_rows.c.id, literal(record_type)))
         .on_conflict_do_nothing()
-        .cte("kept_ids")
+        .cte("inserted_ids")
     )
-    sequence: int | None = db.session.scalar(select(func.max(deleted_rows.c.sequence)).add_cte(kept_ids))
+    sequence: int | None = db.session.scalar(select(func.max(deleted_rows.c.sequence)).add_cte(inserted_ids))
     return sequence or 0

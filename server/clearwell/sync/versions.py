@@ -58,8 +58,8 @@ def find_known_version(change: Change, stored: StoredRecord) -> ChangeStatus | N
     """Returns `applied` if `change` repeats the current version, and `stale` if one in the history."""
     record = change.record
     content = _serialize_content(record)
-    is_current_stamp = record.updated_at in (stored.record.updated_at, stored.submitted_updated_at)
-    if is_current_stamp and content == _serialize_content(stored.record):
+    is_current_timestamp = record.updated_at in (stored.record.updated_at, stored.submitted_updated_at)
+    if is_current_timestamp and content == _serialize_content(stored.record):
         return "applied"
     history = stored.record.history if isinstance(stored.record, Reading) else []
     candidates = (version for version in history if version.updated_at == record.updated_at)
@@ -69,7 +69,7 @@ def find_known_version(change: Change, stored: StoredRecord) -> ChangeStatus | N
 def merge_change(
     change: Change, stored: StoredRecord, author: User, now: datetime
 ) -> tuple[ChangeStatus, StoredRecord]:
-    """Applies last write wins. The result is `stored` itself if the change left no trace."""
+    """Applies last write wins. The result is `stored` itself if the change has no effect."""
     current = stored.record
     is_conflict = not is_direct_successor(change, stored)
     updated_at = min(change.record.updated_at, now)

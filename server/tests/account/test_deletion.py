@@ -24,28 +24,28 @@ from tests.support.records import (
 
 @pytest.fixture
 def delete_own_account(mailer):
-    def delete(client):
+    def delete_by_code(client):
         request_id = client.post("/account/deletion/code").json["requestId"]
         code = mailer.read_code(client.get_status()["user"]["email"])
         response = client.post("/account/deletion/confirm", json={"requestId": request_id, "code": code})
         assert response.status_code == 204
 
-    return delete
+    return delete_by_code
 
 
-def list_tables_containing(needle):
-    query = "SELECT 1 FROM {} AS row WHERE strpos(row::text, :needle) > 0"
+def list_tables_containing(search_text):
+    query = "SELECT 1 FROM {} AS row WHERE strpos(row::text, :search_text) > 0"
     return [
         name
         for name in Base.metadata.tables
-        if db.session.scalar(text(query.format(name)), {"needle": needle})
+        if db.session.scalar(text(query.format(name)), {"search_text": search_text})
     ]
 
 
 def test_summary_counts_what_is_erased(owner, owner_client, property_id, pool, reading, editor):
-    deleted_pool = owner_client.save(property_id, build_change("pool", build_pool(property_id)))
-    owner_client.save(property_id, build_change("reading", build_reading(deleted_pool)))
-    owner_client.save(property_id, build_deletion("pool", deleted_pool))
+    deleted_pool = owner_client.save_changes(property_id, build_change("pool", build_pool(property_id)))
+    owner_client.save_changes(property_id, build_change("reading", build_reading(deleted_pool)))
+    owner_client.save_changes(property_id, build_deletion("pool", deleted_pool))
     grant_product(owner, PRO)
 
     assert owner_client.get("/account/deletion").json == {
@@ -64,11 +64,11 @@ def test_summary_counts_shared_properties(editor_client):
 
 
 def test_deletion_ends_the_sessions(delete_own_account, owner, owner_client):
-    other_device = create_client(owner)
+    other_client = create_client(owner)
 
     delete_own_account(owner_client)
 
-    assert other_device.get("/sync/status").status_code == 401
+    assert other_client.get("/sync/status").status_code == 401
 
 
 def test_deletion_erases_owned_properties(
@@ -86,26 +86,23 @@ def test_readings_elsewhere_keep_only_the_initials(
     delete_own_account, owner_client, property_id, pool, is_removed_first
 ):
     user = create_user("staff@example.com", display_name="Pool staff")
-    user_id, membership, staff_client = (
-        str(user.id),
-        add_member(property_id, user, "editor"),
-        create_client(user),
-    )
+    user_id = str(user.id)
+    membership = add_member(property_id, user, "editor")
+    staff_client = create_client(user)
     readings = [
-        staff_client.save(property_id, build_change("reading", build_reading(pool))) for _ in range(2)
+        staff_client.save_changes(property_id, build_change("reading", build_reading(pool))) for _ in range(2)
     ]
-    owner_client.save(property_id, build_edit("reading", readings[0], ph=7.2))
+    owner_client.save_changes(property_id, build_edit("reading", readings[0], ph=7.2))
     if is_removed_first:
         owner_client.delete(f"/memberships/{membership.id}")
-    cursor = owner_client.pull(property_id)["nextSince"]
+    cursor = owner_client.pull_page(property_id)["nextSince"]
 
     delete_own_account(staff_client)
 
-    pulled_readings = owner_client.pull(property_id, cursor)["records"]["readings"]
+    pulled_readings = owner_client.pull_page(property_id, cursor)["records"]["readings"]
     assert [reading["initials"] for reading in pulled_readings] == ["JM", "JM"]
-    assert [list_tables_containing(value) for value in (user_id, "Pool staff", "staff@example.com")] == [
-        []
-    ] * 3
+    for value in (user_id, "Pool staff", "staff@example.com"):
+        assert list_tables_containing(value) == []
 
 
 def test_deletion_removes_pending_invites(delete_own_account, property_id):
@@ -123,7 +120,7 @@ def test_new_account_with_the_same_address_has_another_id(app, delete_own_accoun
         user = create_user("staff@example.com")
         user_ids.add(user.id)
         delete_own_account(create_client(user))
-        clock.advance(minutes=1)
+        clock.advance_time(minutes=1)
 
     assert len(user_ids) == 3
 

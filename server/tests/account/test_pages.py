@@ -43,14 +43,16 @@ def test_confirmation_deletes_the_account(open_summary, client, owner_client):
 
 
 def test_property_name_stays_text(open_summary, owner_client, property_record):
-    owner_client.save(property_record["id"], build_edit("property", property_record, name="<b>Spa</b>"))
+    owner_client.save_changes(
+        property_record["id"], build_edit("property", property_record, name="<b>Spa</b>")
+    )
 
     assert "&lt;b&gt;Spa&lt;/b&gt;" in open_summary().text
 
 
 def test_expired_confirmation_deletes_nothing(open_summary, client, owner_client, clock):
     summary_page = open_summary()
-    clock.advance(minutes=15)
+    clock.advance_time(minutes=15)
 
     assert "nothing was deleted" in submit_form(client, summary_page).text
     assert owner_client.get("/sync/status").status_code == 200
@@ -84,4 +86,5 @@ def test_rate_limit_says_how_long_to_wait(submit_email):
 
     page = submit_email("owner@example.com")
 
-    assert (page.status_code, "Try again in 1 minute." in page.text) == (429, True)
+    assert page.status_code == 429
+    assert "Try again in 1 minute." in page.text

@@ -3,11 +3,12 @@ import json
 import logging
 
 import pytest
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import NullPool, create_engine
 
 from clearwell.app import create_app
 from clearwell.database import db
 from clearwell.sync.routes import MAX_PUSH_BYTES
+from tests.support.concurrency import terminate_other_connections
 from tests.support.processes import find_free_port
 
 
@@ -66,7 +67,7 @@ def test_pull_is_compressed_on_request(owner_client, property_id, reading):
     )
 
     assert response.content_encoding == "gzip"
-    assert json.loads(gzip.decompress(response.data)) == owner_client.pull(property_id)
+    assert json.loads(gzip.decompress(response.data)) == owner_client.pull_page(property_id)
 
 
 def test_log_has_no_token_code_or_query_string(client, owner_client, caplog):
@@ -91,12 +92,7 @@ def test_health_is_503_while_the_database_is_unreachable(settings, services):
 def test_first_request_succeeds_after_postgresql_closed_every_connection(client):
     client.get("/health")
     with create_engine(db.engine.url, poolclass=NullPool).connect() as connection:
-        terminated_count = connection.scalar(
-            text("""
-                SELECT count(pg_terminate_backend(pid, 5000)) FROM pg_stat_activity
-                WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
-            """)
-        )
+        terminated_count = terminate_other_connections(connection)
 
     assert terminated_count > 0
     assert client.get("/health").json == {"status": "ok"}

@@ -1,4 +1,4 @@
-"""Sends generated bad input to every operation in the OpenAPI document."""
+"""Sends generated invalid input to every operation in the OpenAPI document."""
 
 import json
 import math
@@ -30,7 +30,7 @@ from tests.support.records import build_change, build_record_of_each_type
 
 FORM_MEDIA_TYPES = ["application/x-www-form-urlencoded", "multipart/form-data; boundary=a"]
 
-BAD_TEXTS = [
+INVALID_TEXTS = [
     "",
     " ",
     "\0",
@@ -44,13 +44,13 @@ BAD_TEXTS = [
     "9999-12",
     "a" * 5000,
 ]
-BAD_VALUES = [
-    *BAD_TEXTS,
+INVALID_VALUES = [
+    *INVALID_TEXTS,
     *["\ud83d", "\ud83d@example.com", "0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"],
     *[None, True, -1, 0.5, 2**63, 10**400, 1e308, math.nan, math.inf],
     *[[], [None], [[]], {}, {"\ud83d": "\0"}, json.loads("[" * 300 + "]" * 300)],
 ]
-BAD_BODIES = [b"", b"{", b"null", b"[]", b"\xff\xfe\xfd", b"1" * 5000, b"[" * 100_000, b'{"a":' * 20_000]
+INVALID_BODIES = [b"", b"{", b"null", b"[]", b"\xff\xfe\xfd", b"1" * 5000, b"[" * 100_000, b'{"a":' * 20_000]
 
 JSON_VALUES = strategies.recursive(
     strategies.none()
@@ -86,7 +86,7 @@ def services(services):
 
 @pytest.fixture
 def valid_values(owner, property_id, clock):
-    """Plausible values by field name, so that a request with one bad field passes the other checks."""
+    """Plausible values by field name, so that a request with one invalid field passes the other checks."""
     owner.seat_limit, owner.pro_until = 25, clock.now + timedelta(days=1)
     membership = add_member(property_id, create_user("member@example.com"), "viewer")
     return {
@@ -105,7 +105,7 @@ def valid_values(owner, property_id, clock):
 
 @pytest.fixture
 def send_request(owner_client, valid_values):
-    def send(operation_id, parameter_overrides=None, body=None):
+    def send_operation(operation_id, parameter_overrides=None, body=None):
         operation = OPERATIONS[operation_id]
         values = {"path": {}, "query": {}}
         for parameter in operation["parameters"]:
@@ -123,7 +123,7 @@ def send_request(owner_client, valid_values):
             content_type="application/json",
         )
 
-    return send
+    return send_operation
 
 
 def build_valid_value(name, schema, valid_values):
@@ -137,27 +137,25 @@ def build_valid_body(operation_id, valid_values):
 
 
 @pytest.mark.parametrize("operation_id", PARAMETER_OPERATION_IDS)
-def test_bad_parameter_never_gives_500(send_request, operation_id):
+def test_invalid_parameter_never_gives_500(send_request, operation_id):
     for parameter in OPERATIONS[operation_id]["parameters"]:
-        for text in BAD_TEXTS:
+        for text in INVALID_TEXTS:
             assert send_request(operation_id, {parameter["name"]: text}).status_code != 500, (parameter, text)
 
 
 @pytest.mark.parametrize("operation_id", BODY_OPERATION_IDS)
-def test_bad_field_never_gives_500(send_request, valid_values, operation_id):
+def test_invalid_field_never_gives_500(send_request, valid_values, operation_id):
     body = build_valid_body(operation_id, valid_values)
 
     for name in body:
-        for value in BAD_VALUES:
-            assert send_request(operation_id, body=json.dumps({**body, name: value})).status_code != 500, (
-                name,
-                value,
-            )
+        for value in INVALID_VALUES:
+            response = send_request(operation_id, body=json.dumps({**body, name: value}))
+            assert response.status_code != 500, (name, value)
 
 
 @pytest.mark.parametrize("operation_id", BODY_OPERATION_IDS)
 def test_unreadable_body_gives_400(send_request, operation_id):
-    for body in BAD_BODIES:
+    for body in INVALID_BODIES:
         assert send_request(operation_id, body=body).json["code"] == "invalid_request", body[:20]
 
 
@@ -168,7 +166,7 @@ def test_oversized_body_gives_413(send_request, operation_id):
 
 @pytest.mark.parametrize("operation_id", [key for key in OPERATIONS if key not in BODY_OPERATION_IDS])
 def test_unexpected_body_never_gives_500(send_request, operation_id):
-    for body in [*BAD_BODIES, b" " * (MAX_PUSH_BYTES + 1)]:
+    for body in [*INVALID_BODIES, b" " * (MAX_PUSH_BYTES + 1)]:
         assert send_request(operation_id, body=body).status_code != 500, body[:20]
 
 
@@ -179,38 +177,37 @@ def test_every_route_is_an_operation_or_a_deletion_page(app):
 
 
 @pytest.mark.parametrize("path", PAGE_PATHS)
-def test_bad_form_field_never_gives_500(client, valid_values, path):
+def test_invalid_form_field_never_gives_500(client, valid_values, path):
     form = {name: valid_values.get(name, "a.b") for name in ("email", "code", "requestId", "token")}
 
     for name in form:
-        for text in BAD_TEXTS:
+        for text in INVALID_TEXTS:
             assert client.post(path, data={**form, name: text}).status_code != 500, (name, text)
 
 
 @pytest.mark.parametrize("path", PAGE_PATHS)
 @pytest.mark.parametrize("media_type", FORM_MEDIA_TYPES)
 def test_unreadable_or_oversized_form_is_refused(client, path, media_type):
-    for body in [*BAD_BODIES, b"email=%ff%ed%a0%80&token=%ff", b"a&" * MAX_PUSH_BYTES]:
+    for body in [*INVALID_BODIES, b"email=%ff%ed%a0%80&token=%ff", b"a&" * MAX_PUSH_BYTES]:
         assert client.post(path, data=body, content_type=media_type).status_code in (400, 413), body[:20]
 
 
 @pytest.mark.parametrize("record_type", build_record_of_each_type())
-def test_bad_record_field_never_fails_a_push(owner_client, record_type):
+def test_invalid_record_field_never_fails_a_push(owner_client, record_type):
     records = build_record_of_each_type()
     property_id, record = records["property"]["id"], records[record_type]
-    owner_client.save(property_id, *[build_change(*item) for item in records.items()])
+    owner_client.save_changes(property_id, *[build_change(*item) for item in records.items()])
     changes = [
         build_change(record_type, {**record, name: value}, record["updatedAt"])
         for name in record
-        for value in BAD_VALUES
+        for value in INVALID_VALUES
     ]
 
     for start in range(0, len(changes), MAX_CHANGES_PER_PUSH):
         batch = changes[start : start + MAX_CHANGES_PER_PUSH]
         payload = json.dumps({"propertyId": property_id, "changes": batch})
-        assert len(
-            owner_client.post("/sync/push", data=payload, content_type="application/json").json["results"]
-        ) == len(batch)
+        response = owner_client.post("/sync/push", data=payload, content_type="application/json")
+        assert len(response.json["results"]) == len(batch)
 
 
 @hypothesis_settings(

@@ -46,14 +46,14 @@ class TestBehindProxy:
     ("address", "expected"),
     [("2001:db8::1", "2001:db8::/64"), ("::ffff:192.0.2.1", "192.0.2.1"), ("", "unknown")],
 )
-def test_client_network(app, address, expected):
+def test_client_network_is_the_ipv4_address_or_the_ipv6_prefix(app, address, expected):
     with app.test_request_context(environ_base={"REMOTE_ADDR": address}):
         assert get_client_network() == expected
 
 
 def test_limit_applies_again_in_the_next_window(app, clock):
     enforce_rate_limits("subject", ONCE_A_MINUTE)
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     enforce_rate_limits("subject", ONCE_A_MINUTE)
 
     with pytest.raises(ApiError, match="Retry in 60 s"):
@@ -62,7 +62,7 @@ def test_limit_applies_again_in_the_next_window(app, clock):
 
 def test_worker_deletes_only_ended_windows(app, clock):
     enforce_rate_limits("earlier", ONCE_A_MINUTE)
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     enforce_rate_limits("current", ONCE_A_MINUTE)
 
     delete_expired_rate_limits()

@@ -51,9 +51,8 @@ def test_address_in_any_case_reaches_the_same_account(client, mailer, owner):
 def test_known_and_unknown_addresses_get_the_same_answer(client, owner):
     responses = [send_code(client, owner.email), send_code(client, EMAIL)]
 
-    assert [(response.status_code, list(response.json)) for response in responses] == [
-        (200, ["requestId"])
-    ] * 2
+    for response in responses:
+        assert (response.status_code, list(response.json)) == (200, ["requestId"])
 
 
 @pytest.mark.parametrize(
@@ -87,7 +86,7 @@ def test_code_works_once_under_concurrent_use(app, request_credentials):
 
 def test_code_expires_after_ten_minutes(client, clock, request_credentials):
     credentials = request_credentials()
-    clock.advance(minutes=10)
+    clock.advance_time(minutes=10)
 
     assert verify_code(client, credentials).json["code"] == "code_expired"
 
@@ -105,7 +104,7 @@ def test_code_is_bound_to_its_purpose(request_credentials):
 
 def test_resend_cancels_the_earlier_code(client, clock, request_credentials):
     first_credentials = request_credentials()
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     second_credentials = request_credentials()
 
     assert verify_code(client, first_credentials).json["code"] == "code_expired"
@@ -128,14 +127,14 @@ def test_guesses_are_limited_across_resends(client, clock, request_credentials):
         credentials = request_credentials()
         for _ in range(5):
             guess_wrong_code(client, credentials)
-        clock.advance(minutes=1)
+        clock.advance_time(minutes=1)
 
     assert verify_code(client, request_credentials()).status_code == 429
 
 
 def test_second_send_within_a_minute_is_refused(client, clock):
     send_code(client)
-    clock.advance(seconds=20)
+    clock.advance_time(seconds=20)
 
     response = send_code(client)
 
@@ -147,7 +146,7 @@ def test_sixth_send_within_an_hour_is_refused(client, clock):
     status_codes = []
     for _ in range(6):
         status_codes.append(send_code(client).status_code)
-        clock.advance(minutes=1)
+        clock.advance_time(minutes=1)
 
     assert status_codes == [200] * 5 + [429]
 
@@ -155,23 +154,22 @@ def test_sixth_send_within_an_hour_is_refused(client, clock):
 def test_refused_sends_do_not_count(client, clock):
     for _ in range(6):
         send_code(client)
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
     assert send_code(client).status_code == 200
 
 
 def test_database_does_not_contain_the_code(client, mailer):
     send_code(client)
-    stored_bytes = db.session.scalar(select(EmailCode.code_hash)) + db.session.scalar(
-        select(QueuedMail.encrypted_message)
-    )
+    code_hash = db.session.scalar(select(EmailCode.code_hash))
+    encrypted_message = db.session.scalar(select(QueuedMail.encrypted_message))
 
-    assert mailer.read_code(EMAIL).encode() not in stored_bytes
+    assert mailer.read_code(EMAIL).encode() not in code_hash + encrypted_message
 
 
 def test_worker_deletes_only_expired_codes(client, clock):
     send_code(client, "earlier@example.com")
-    clock.advance(minutes=10)
+    clock.advance_time(minutes=10)
     send_code(client)
 
     delete_expired_codes()

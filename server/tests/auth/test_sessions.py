@@ -38,7 +38,7 @@ def test_refresh_returns_new_working_tokens(client, session):
 def test_refresh_survives_lost_responses_at_any_age(client, clock, session):
     for _ in range(2):
         refresh_session(client, session.refresh_token)
-        clock.advance(days=30)
+        clock.advance_time(days=30)
 
     received_token = rotate_token(client, session.refresh_token)
 
@@ -62,9 +62,9 @@ def test_voided_successor_revokes_the_session(client, session):
 
 
 def test_refresh_does_not_extend_the_session(client, clock, session):
-    clock.advance(days=364)
+    clock.advance_time(days=364)
     refresh_token = rotate_token(client, session.refresh_token)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     assert refresh_session(client, refresh_token).json["code"] == "invalid_refresh_token"
 
@@ -111,7 +111,7 @@ def test_malformed_access_token_is_refused(client, access_token):
 
 
 def test_worker_deletes_only_expired_sessions(clock, owner, session):
-    clock.advance(days=365)
+    clock.advance_time(days=365)
     current_id = decode_token(start_session(owner).access_token)["sid"]
 
     delete_expired_sessions()

@@ -16,7 +16,7 @@ from dev.server.app_store_signer import AppStoreSigner, build_transaction, to_ep
 PURCHASED_AT = datetime(2027, 3, 1, 9, 40, tzinfo=UTC)
 TRANSACTION = build_transaction("app.clearwell.pro", uuid4(), PURCHASED_AT)
 SIGNER = AppStoreSigner()
-FORGER = AppStoreSigner("Forger")
+UNTRUSTED_SIGNER = AppStoreSigner("Untrusted")
 
 
 def replace_segment(token, index, content):
@@ -35,10 +35,14 @@ INVALID_TOKENS = {
     "deeply nested payload": replace_segment(SIGNER.sign_payload(TRANSACTION), 1, b"[" * 40_000),
     "unknown X.509 version": SIGNER.sign_payload(TRANSACTION, [replace_version(item) for item in SIGNER.x5c]),
     "not a JWS": "receipt",
-    "other root": FORGER.sign_payload(TRANSACTION),
-    "other chain with our root appended": FORGER.sign_payload(TRANSACTION, [*FORGER.x5c[:2], SIGNER.x5c[2]]),
-    "other leaf under our intermediate": FORGER.sign_payload(TRANSACTION, [FORGER.x5c[0], *SIGNER.x5c[1:]]),
-    "our chain with another key": FORGER.sign_payload(TRANSACTION, SIGNER.x5c),
+    "other root": UNTRUSTED_SIGNER.sign_payload(TRANSACTION),
+    "other chain with our root appended": UNTRUSTED_SIGNER.sign_payload(
+        TRANSACTION, [*UNTRUSTED_SIGNER.x5c[:2], SIGNER.x5c[2]]
+    ),
+    "other leaf under our intermediate": UNTRUSTED_SIGNER.sign_payload(
+        TRANSACTION, [UNTRUSTED_SIGNER.x5c[0], *SIGNER.x5c[1:]]
+    ),
+    "our chain with another key": UNTRUSTED_SIGNER.sign_payload(TRANSACTION, SIGNER.x5c),
     "altered payload": replace_segment(
         SIGNER.sign_payload(TRANSACTION),
         1,

@@ -19,7 +19,7 @@ def transaction(apple, owner, owner_client, clock):
     """A purchase that the app verified a day ago."""
     transaction = apple.buy_product(SEATS_5, owner.id)
     post_receipt(owner_client, "apple", apple.sign_payload(transaction))
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     return transaction
 
 
@@ -31,7 +31,7 @@ def test_purchase_is_granted_before_the_app_reports_it(post_notification, apple,
 
 
 def test_renewal_extends_pro(post_notification, apple, transaction, owner, owner_client, clock):
-    clock.advance(days=29)
+    clock.advance_time(days=29)
 
     post_notification(apple.sign_notification(apple.buy_product(SEATS_5, owner.id, transaction)))
 
@@ -46,7 +46,7 @@ def test_refund_ends_pro(post_notification, apple, transaction, owner_client):
 
 def test_late_notification_does_not_undo_a_refund(post_notification, apple, transaction, owner_client, clock):
     late_notification = apple.sign_notification(transaction)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     post_notification(apple.sign_notification(apple.refund_transaction(transaction)))
 
     assert post_notification(late_notification).status_code == 204
@@ -57,7 +57,7 @@ def test_refund_of_an_earlier_period_keeps_the_current_one(
     post_notification, apple, transaction, owner, owner_client, clock
 ):
     post_notification(apple.sign_notification(apple.buy_product(SEATS_5, owner.id, transaction)))
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     post_notification(apple.sign_notification(apple.refund_transaction(transaction)))
 
@@ -66,7 +66,7 @@ def test_refund_of_an_earlier_period_keeps_the_current_one(
 
 def test_cancellation_survives_a_later_receipt(post_notification, apple, transaction, owner_client, clock):
     post_notification(apple.sign_notification(transaction, {"autoRenewStatus": 0}))
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     entitlement = post_receipt(owner_client, "apple", apple.sign_payload(transaction)).json
 
@@ -74,7 +74,7 @@ def test_cancellation_survives_a_later_receipt(post_notification, apple, transac
 
 
 def test_grace_period_extends_pro(post_notification, apple, transaction, owner_client, clock):
-    clock.advance(days=29)
+    clock.advance_time(days=29)
     renewal_info = {"gracePeriodExpiresDate": to_epoch_ms(clock.now + timedelta(days=16))}
 
     post_notification(apple.sign_notification(transaction, renewal_info))
@@ -99,7 +99,7 @@ def test_notification_of_another_app_is_refused(post_notification, apple, transa
 
 @pytest.mark.parametrize("field", ["signedTransactionInfo", "signedRenewalInfo"])
 def test_notification_with_a_forged_part_is_refused(post_notification, apple, transaction, field):
-    forged_part = AppStoreSigner("Forger").sign_payload(transaction | {"autoRenewStatus": 1})
+    forged_part = AppStoreSigner("Untrusted").sign_payload(transaction | {"autoRenewStatus": 1})
 
     response = post_notification(apple.sign_notification(transaction, **{field: forged_part}))
 

@@ -35,11 +35,11 @@ def test_receipt_grants_the_signed_product(verify_transaction, transaction):
 
 
 def test_members_pull_the_new_seat_limit(verify_transaction, transaction, editor_client, property_id):
-    cursor = editor_client.pull(property_id)["nextSince"]
+    cursor = editor_client.pull_page(property_id)["nextSince"]
 
     verify_transaction(transaction)
 
-    assert editor_client.pull(property_id, cursor)["records"]["properties"][0]["seatLimit"] == 5
+    assert editor_client.pull_page(property_id, cursor)["records"]["properties"][0]["seatLimit"] == 5
     assert editor_client.get_status()["properties"][0]["ownerProUntil"] == format_time(days=30)
 
 
@@ -54,7 +54,7 @@ def test_repeated_receipt_changes_nothing(verify_transaction, transaction, owner
 def test_change_of_plan_replaces_the_earlier_one(verify_transaction, apple, owner, clock):
     first = apple.buy_product(SEATS_25, owner.id)
     verify_transaction(first)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     assert verify_transaction(apple.buy_product(SEATS_5, owner.id, first)).json["seatLimit"] == 5
 
@@ -63,17 +63,17 @@ def test_seats_are_removed_when_pro_expires(
     verify_transaction, transaction, owner_client, property_id, clock
 ):
     verify_transaction(transaction)
-    clock.advance(days=30)
+    clock.advance_time(days=30)
 
     expire_entitlements()
 
     entitlement = get_entitlement(owner_client)
     assert (entitlement["seatLimit"], entitlement["proUntil"]) == (0, format_time(days=30))
-    assert owner_client.pull(property_id)["records"]["properties"][0]["seatLimit"] == 0
+    assert owner_client.pull_page(property_id)["records"]["properties"][0]["seatLimit"] == 0
 
 
 def test_forged_receipt_grants_nothing(owner_client, transaction):
-    response = post_receipt(owner_client, "apple", AppStoreSigner("Forger").sign_payload(transaction))
+    response = post_receipt(owner_client, "apple", AppStoreSigner("Untrusted").sign_payload(transaction))
 
     assert get_error(response) == (422, "invalid_receipt")
     assert get_entitlement(owner_client) == NO_ENTITLEMENT
@@ -87,7 +87,7 @@ def test_receipt_of_another_app_grants_nothing(verify_transaction, transaction, 
 
 
 def test_expired_receipt_grants_nothing(verify_transaction, transaction, clock):
-    clock.advance(days=31)
+    clock.advance_time(days=31)
 
     entitlement = verify_transaction(transaction).json
 
@@ -104,7 +104,7 @@ def test_upgraded_receipt_grants_nothing(verify_transaction, transaction):
 
 def test_replayed_receipt_does_not_undo_a_refund(verify_transaction, transaction, apple, owner_client, clock):
     original_token = apple.sign_payload(transaction)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     verify_transaction(apple.refund_transaction(transaction))
 
     assert post_receipt(owner_client, "apple", original_token).json == NO_ENTITLEMENT
@@ -118,22 +118,22 @@ def test_receipt_signed_for_another_account_grants_nothing(verify_transaction, a
 
 
 def test_receipt_without_an_account_belongs_to_its_first_claimant(
-    verify_transaction, transaction, stranger_client
+    verify_transaction, transaction, non_member_client
 ):
     del transaction["appAccountToken"]
     assert verify_transaction(transaction).json["seatLimit"] == 5
 
-    response = verify_transaction(transaction, stranger_client)
+    response = verify_transaction(transaction, non_member_client)
 
     assert get_error(response) == (409, "purchase_of_other_account")
-    assert get_entitlement(stranger_client) == NO_ENTITLEMENT
+    assert get_entitlement(non_member_client) == NO_ENTITLEMENT
 
 
 def test_later_purchase_for_another_account_moves_the_subscription(
     verify_transaction, transaction, apple, owner_client, clock
 ):
     verify_transaction(transaction)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     buyer = create_user("buyer@example.com")
 
     response = verify_transaction(apple.buy_product(SEATS_25, buyer.id, transaction), create_client(buyer))
@@ -143,12 +143,12 @@ def test_later_purchase_for_another_account_moves_the_subscription(
 
 
 def test_purchase_of_a_deleted_account_can_be_restored(
-    verify_transaction, transaction, owner, stranger_client
+    verify_transaction, transaction, owner, non_member_client
 ):
     verify_transaction(transaction)
     delete_account(owner)
 
-    assert verify_transaction(transaction, stranger_client).json["seatLimit"] == 5
+    assert verify_transaction(transaction, non_member_client).json["seatLimit"] == 5
 
 
 def test_refused_receipts_count_toward_the_rate_limit(owner_client):

@@ -18,11 +18,11 @@ UNACKNOWLEDGED = {"acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING"}
 def publish_subscription(google_play, owner, clock):
     """Makes Google report a subscription of the owner that started now."""
 
-    def publish(state="ACTIVE", token="token", product_id=SEATS_5, **overrides):
+    def set_subscription(state="ACTIVE", token="token", product_id=SEATS_5, **overrides):
         subscription = build_subscription(product_id, owner.id, clock.now, state)
         return google_play.set_response(token, json=subscription | overrides)
 
-    return publish
+    return set_subscription
 
 
 @pytest.fixture
@@ -74,7 +74,7 @@ def test_worker_repeats_a_failed_acknowledgement(publish_subscription, google_pl
     google_play.expect_acknowledgement(SEATS_5, "token", status=503)
     assert post_receipt(owner_client, "google", "token").json["seatLimit"] == 5
     acknowledgement = google_play.expect_acknowledgement(SEATS_5, "token")
-    clock.advance(minutes=5)
+    clock.advance_time(minutes=5)
 
     recheck_play_subscriptions()
 
@@ -98,9 +98,9 @@ def test_token_of_another_account_grants_nothing(publish_subscription, owner_cli
     assert get_entitlement(owner_client) == NO_ENTITLEMENT
 
 
-def test_replayed_token_grants_a_second_account_nothing(verified_subscription, stranger_client):
-    assert get_error(post_receipt(stranger_client, "google", "token")) == (409, "purchase_of_other_account")
-    assert get_entitlement(stranger_client) == NO_ENTITLEMENT
+def test_replayed_token_grants_a_second_account_nothing(verified_subscription, non_member_client):
+    assert get_error(post_receipt(non_member_client, "google", "token")) == (409, "purchase_of_other_account")
+    assert get_entitlement(non_member_client) == NO_ENTITLEMENT
 
 
 def test_replaced_token_stays_retired(verified_subscription, publish_subscription, owner_client):
@@ -117,7 +117,7 @@ def test_unpaid_replacement_keeps_the_old_token(verified_subscription, publish_s
 
 
 def test_recheck_finds_a_renewal(verified_subscription, publish_subscription, owner_client, clock):
-    clock.advance(days=30)
+    clock.advance_time(days=30)
     publish_subscription()
 
     recheck_play_subscriptions()
@@ -129,7 +129,7 @@ def test_recheck_finds_a_refund_within_a_day(
     verified_subscription, publish_subscription, owner_client, clock
 ):
     publish_subscription("EXPIRED")
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     recheck_play_subscriptions()
 
@@ -141,7 +141,7 @@ def test_failed_recheck_keeps_the_entitlement(
     verified_subscription, google_play, owner_client, clock, status
 ):
     failure = google_play.set_response("token", status=status)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     recheck_play_subscriptions()
 
@@ -150,10 +150,10 @@ def test_failed_recheck_keeps_the_entitlement(
 
 
 def test_recheck_stops_when_google_has_dropped_the_token(verified_subscription, google_play, clock):
-    gone = google_play.set_response("token", status=410)
+    expired_response = google_play.set_response("token", status=410)
 
     for _ in range(2):
-        clock.advance(days=90)
+        clock.advance_time(days=90)
         recheck_play_subscriptions()
 
-    assert gone.call_count == 1
+    assert expired_response.call_count == 1

@@ -13,13 +13,13 @@ from tests.support.billing import PRO
 
 @pytest.fixture
 def configure_stores(settings, tmp_path):
-    def configure(content):
+    def build_settings(content):
         path = tmp_path / "credentials"
         path.write_bytes(content)
         files = {"apple_root_certificate_file": path, "google_service_account_file": path}
         return Settings(**settings.model_dump() | files | {"apple_app_id": APP_ID})
 
-    return configure
+    return build_settings
 
 
 def test_stores_are_off_by_default(settings):

@@ -3,7 +3,6 @@ from contextlib import ExitStack
 
 import pytest
 import requests
-from sqlalchemy import text
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
@@ -11,6 +10,7 @@ from clearwell.database import db
 from clearwell.live.gateway import MAX_CONNECTIONS_PER_USER, Gateway
 from dev.server.threads import serve_gateway_in_thread
 from tests.support.accounts import add_member, create_client, create_user
+from tests.support.concurrency import terminate_other_connections
 from tests.support.records import build_change, build_reading
 
 TIMEOUT_SECONDS = 20
@@ -24,7 +24,7 @@ def gateway_options():
 
 @pytest.fixture
 def gateway_url(app, pool, editor_client, gateway_options):
-    """Starts after the other fixtures have written, so that a test hears only of its own changes."""
+    """Starts after the other fixtures have written, so that a test receives only its own hints."""
     with serve_gateway_in_thread(Gateway(app, **gateway_options)) as url:
         yield url
 
@@ -37,18 +37,18 @@ def open_socket(gateway_url):
 
 @pytest.fixture
 def subscribe_client(open_socket):
-    def subscribe(client):
+    def open_subscription(client):
         socket = open_socket()
         socket.send(json.dumps({"accessToken": client.access_token}))
         assert receive_hint(socket) == {"type": "ready"}
         return socket
 
-    return subscribe
+    return open_subscription
 
 
 @pytest.fixture
 def save_reading(owner_client, property_id, pool):
-    return lambda: owner_client.save(property_id, build_change("reading", build_reading(pool)))
+    return lambda: owner_client.save_changes(property_id, build_change("reading", build_reading(pool)))
 
 
 def receive_hint(socket):
@@ -67,7 +67,7 @@ def assert_no_earlier_hint(client, socket):
     assert receive_hint(socket) == ACCOUNT_CHANGED
 
 
-def test_member_hears_of_a_new_reading(subscribe_client, editor_client, save_reading, property_id):
+def test_member_receives_a_hint_for_a_new_reading(subscribe_client, editor_client, save_reading, property_id):
     socket = subscribe_client(editor_client)
 
     save_reading()
@@ -76,7 +76,7 @@ def test_member_hears_of_a_new_reading(subscribe_client, editor_client, save_rea
 
 
 @pytest.mark.parametrize("status", [None, "pending", "revoked"])
-def test_non_member_hears_nothing(subscribe_client, save_reading, property_id, status):
+def test_non_member_receives_no_hint(subscribe_client, save_reading, property_id, status):
     user = create_user("staff@example.com")
     if status:
         add_member(property_id, user, "editor", status)
@@ -88,7 +88,7 @@ def test_non_member_hears_nothing(subscribe_client, save_reading, property_id, s
     assert_no_earlier_hint(client, socket)
 
 
-def test_removed_member_hears_of_the_removal_only(
+def test_removed_member_receives_a_hint_for_the_removal_only(
     subscribe_client, owner_client, editor_client, save_reading
 ):
     socket = subscribe_client(editor_client)
@@ -129,7 +129,7 @@ def test_oversized_message_closes_the_socket(open_socket):
 
 
 @pytest.mark.parametrize("gateway_options", [{"authentication_timeout_seconds": 0.05}])
-def test_silent_socket_is_closed(open_socket):
+def test_unauthenticated_socket_is_closed(open_socket):
     assert receive_close_code(open_socket()) == 4401
 
 
@@ -137,7 +137,7 @@ def test_silent_socket_is_closed(open_socket):
 def test_socket_is_closed_when_its_session_ends(subscribe_client, editor_client, clock):
     socket = subscribe_client(editor_client)
 
-    clock.advance(days=400)
+    clock.advance_time(days=400)
 
     assert receive_close_code(socket) == 4401
 
@@ -157,12 +157,7 @@ def test_gateway_recovers_when_the_database_drops_its_connections(
 ):
     socket = subscribe_client(editor_client)
 
-    db.session.execute(
-        text(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
-        )
-    )
+    terminate_other_connections(db.session)
 
     assert receive_hint(socket) == ACCOUNT_CHANGED
     save_reading()

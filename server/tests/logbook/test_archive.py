@@ -5,7 +5,7 @@ from threading import Barrier
 import pytest
 
 from clearwell.database import db
-from clearwell.logbook import archive, service
+from clearwell.logbook import archive, builder
 from clearwell.logbook.archive import queue_monthly_archives
 from clearwell.worker import JOB_INTERVALS, run_job
 from tests.support.logbooks import read_pdf_pages
@@ -17,7 +17,7 @@ END_OF_MARCH_IN_LAST_ZONE = datetime(2027, 4, 1, 12, tzinfo=UTC)
 @pytest.fixture
 def property_record(owner_client):
     record = build_property(isArchiveEnabled=True)
-    return owner_client.save(record["id"], build_change("property", record))
+    return owner_client.save_changes(record["id"], build_change("property", record))
 
 
 @pytest.fixture
@@ -74,13 +74,15 @@ def test_mails_once_when_several_workers_run_together(app, reading, clock, maile
 
 
 def test_skips_a_property_whose_archive_is_off(owner_client, property_record, run_archive_job):
-    owner_client.save(property_record["id"], build_edit("property", property_record, isArchiveEnabled=False))
+    owner_client.save_changes(
+        property_record["id"], build_edit("property", property_record, isArchiveEnabled=False)
+    )
 
     assert run_archive_job() == []
 
 
 def test_skips_a_deleted_property(owner_client, property_record, run_archive_job):
-    owner_client.save(property_record["id"], build_deletion("property", property_record))
+    owner_client.save_changes(property_record["id"], build_deletion("property", property_record))
 
     assert run_archive_job() == []
 
@@ -92,7 +94,7 @@ def test_skips_an_owner_whose_pro_has_expired(owner, reading, run_archive_job):
 
 
 def test_mails_a_notice_for_a_month_above_the_reading_limit(reading, run_archive_job, monkeypatch):
-    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 0)
+    monkeypatch.setattr(builder, "MAX_RECORD_COUNT", 0)
 
     (message,) = run_archive_job()
 
@@ -103,7 +105,7 @@ def test_retries_a_failed_property_without_delaying_the_others(
     owner_client, property_record, run_archive_job, monkeypatch
 ):
     other_record = build_property(name="Lake Club", isArchiveEnabled=True)
-    owner_client.save(other_record["id"], build_change("property", other_record))
+    owner_client.save_changes(other_record["id"], build_change("property", other_record))
     render_pdf = archive.render_pdf
 
     def fail_for_the_hotel(logbook):

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from pypdf import PdfReader
 
-from clearwell.logbook import service
+from clearwell.logbook import builder
 from tests.support.logbooks import format_february_time, read_pdf_pages
 from tests.support.records import (
     build_addition,
@@ -32,7 +32,7 @@ def read_logbook(client, property_id, month="2027-03"):
 
 def save_readings(client, pool, *overrides_list):
     changes = [build_change("reading", build_reading(pool, **overrides)) for overrides in overrides_list]
-    client.save(pool["propertyId"], *changes)
+    client.save_changes(pool["propertyId"], *changes)
 
 
 def test_returns_the_pdf_to_a_viewer(viewer_client, property_id, reading):
@@ -43,8 +43,8 @@ def test_returns_the_pdf_to_a_viewer(viewer_client, property_id, reading):
     assert "Main Pool" in read_pdf_pages(response.data)[0]
 
 
-def test_returns_403_for_a_non_member(stranger_client, property_id):
-    assert request_logbook(stranger_client, property_id).json["code"] == "forbidden"
+def test_returns_403_for_a_non_member(non_member_client, property_id):
+    assert request_logbook(non_member_client, property_id).json["code"] == "forbidden"
 
 
 def test_returns_403_when_neither_the_caller_nor_the_owner_has_pro(viewer_client, owner, property_id):
@@ -68,7 +68,7 @@ def test_returns_400_for_an_invalid_month(owner_client, property_id, month):
 
 
 def test_returns_422_above_the_reading_limit(owner_client, pool, property_id, monkeypatch):
-    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 1)
+    monkeypatch.setattr(builder, "MAX_RECORD_COUNT", 1)
     save_readings(owner_client, pool, {}, {})
 
     assert request_logbook(owner_client, property_id).json["code"] == "logbook_too_large"
@@ -76,19 +76,21 @@ def test_returns_422_above_the_reading_limit(owner_client, pool, property_id, mo
 
 @pytest.mark.parametrize("record_type", ["addition", "closure", "incident"])
 def test_other_records_count_toward_the_limit(owner_client, pool, reading, monkeypatch, record_type):
-    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 1)
+    monkeypatch.setattr(builder, "MAX_RECORD_COUNT", 1)
     records = {
         "addition": build_addition(reading),
         "closure": build_closure(pool, closedAt=format_time(days=-60)),
         "incident": build_incident(pool),
     }
-    owner_client.save(pool["propertyId"], build_change(record_type, records[record_type]))
+    owner_client.save_changes(pool["propertyId"], build_change(record_type, records[record_type]))
 
     assert request_logbook(owner_client, pool["propertyId"]).json["code"] == "logbook_too_large"
 
 
 def test_returns_422_above_the_pool_limit(owner_client, property_id):
-    owner_client.save(property_id, *[build_change("pool", build_pool(property_id)) for _ in range(201)])
+    owner_client.save_changes(
+        property_id, *[build_change("pool", build_pool(property_id)) for _ in range(201)]
+    )
 
     assert request_logbook(owner_client, property_id).json["code"] == "logbook_too_large"
 
@@ -106,7 +108,9 @@ def test_prints_any_number_that_a_push_accepts(owner_client, property_record, po
         for record_type, record in records.items()
         for name in record
     ]
-    owner_client.push(pool["propertyId"], build_edit("property", property_record, units=units), *changes)
+    owner_client.push_changes(
+        pool["propertyId"], build_edit("property", property_record, units=units), *changes
+    )
 
     assert request_logbook(owner_client, pool["propertyId"]).status_code == 200
 
@@ -127,7 +131,7 @@ def test_assigns_a_reading_to_the_month_at_the_pool(owner_client, property_id, p
 
 
 def test_omits_a_deleted_reading(owner_client, property_id, reading):
-    owner_client.save(property_id, build_deletion("reading", reading))
+    owner_client.save_changes(property_id, build_deletion("reading", reading))
 
     assert "No readings recorded" in read_logbook(owner_client, property_id)
 
@@ -144,24 +148,31 @@ def test_prints_a_note_as_it_was_typed(owner_client, property_id, pool, note):
 def test_embeds_the_font_of_japanese_text(owner_client, property_id, pool):
     save_readings(owner_client, pool, {"note": "温水プール"})
 
-    fonts = PdfReader(BytesIO(request_logbook(owner_client, property_id).data)).pages[0]["/Resources"][
-        "/Font"
-    ]
+    page = PdfReader(BytesIO(request_logbook(owner_client, property_id).data)).pages[0]
+    fonts = page["/Resources"]["/Font"]
 
     (font,) = [font.get_object() for font in fonts.values() if "MPLUS" in font.get_object()["/BaseFont"]]
     assert "/FontFile2" in font["/FontDescriptor"]
 
 
-def test_repeats_the_header_on_every_page_and_signs_the_last(owner_client, property_id, pool):
+@pytest.fixture
+def long_month_pages(owner_client, property_id, pool):
     save_readings(
         owner_client, pool, *({"takenAt": format_february_time(hours=8 * index)} for index in range(84))
     )
+    return read_pdf_pages(request_logbook(owner_client, property_id, "2027-02").data)
 
-    pages = read_pdf_pages(request_logbook(owner_client, property_id, "2027-02").data)
 
-    assert len(pages) > 2
-    assert all("Free Cl" in page and "Main Pool" in page for page in pages)
-    assert ["Operator signature" in page for page in pages] == [False] * (len(pages) - 1) + [True]
+def test_repeats_the_header_on_every_page(long_month_pages):
+    assert len(long_month_pages) > 2
+    assert all("Free Cl" in page and "Main Pool" in page for page in long_month_pages)
+
+
+def test_only_the_last_page_has_the_signature_line(long_month_pages):
+    *earlier_pages, last_page = long_month_pages
+
+    assert "Operator signature" in last_page
+    assert "Operator signature" not in "".join(earlier_pages)
 
 
 def test_continues_a_history_that_is_taller_than_a_page(owner_client, property_id, reading):
@@ -169,7 +180,7 @@ def test_continues_a_history_that_is_taller_than_a_page(owner_client, property_i
         edit = build_edit(
             "reading", reading, note=f"V{index}. " + "水" * 490, updatedAt=format_time(minutes=index - 60)
         )
-        reading = owner_client.save(property_id, edit)
+        reading = owner_client.save_changes(property_id, edit)
 
     pages = read_pdf_pages(request_logbook(owner_client, property_id).data)
 

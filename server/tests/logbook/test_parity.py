@@ -11,8 +11,8 @@ from uuid import UUID
 import pytest
 
 from clearwell.database import db
+from clearwell.logbook.builder import build_logbook, get_file_name
 from clearwell.logbook.pdf.document import render_pdf
-from clearwell.logbook.service import build_logbook, get_file_name
 from clearwell.properties.models import Property
 from tests.support.logbooks import read_pdf_pages, seed_varied_february
 from tests.support.records import build_change, build_property
@@ -64,31 +64,49 @@ def remove_layout(text):
     return re.sub(r"[\s\[\]]", "", text)
 
 
-@pytest.mark.parametrize("units", ["us", "metric"])
-def test_phone_and_server_render_the_same_cells(owner_client, clock, units):
-    record = build_property(name="Hôtel: A/B 東京", units=units)
-    owner_client.save(record["id"], build_change("property", record))
-    seed_varied_february(owner_client, record["id"], seed=units)
+def list_phone_texts(html):
+    """Returns every heading, target, day and cell, without the text that depends on the layout."""
+    body = re.sub(r' · Page \d+ of \d+|<th class="remarks">.*?</th>', "", html.partition("<body>")[2])
+    header_rows = [row for head in re.findall(r"<thead>.*?</thead>", body) for row in head.split("</tr>")]
+    header_texts = ["".join(read_cells(row)) for row in header_rows]
+    return header_texts + [unescape(text) for text in re.findall(r">([^<]+)<", body)]
+
+
+@pytest.fixture(params=["us", "metric"])
+def property_record(request, owner_client):
+    record = build_property(name="Hôtel: A/B 東京", units=request.param)
+    owner_client.save_changes(record["id"], build_change("property", record))
+    seed_varied_february(owner_client, record["id"], seed=request.param)
+    return record
+
+
+@pytest.fixture
+def phone_output(owner_client, property_record, clock):
     today = (clock.now - timedelta(hours=5)).date().isoformat()
+    page = owner_client.pull_page(property_record["id"])
+    return render_on_phone(page, today, uses_24_hour_clock=property_record["units"] == "metric")
 
-    phone = render_on_phone(owner_client.pull(record["id"]), today, uses_24_hour_clock=units == "metric")
-    logbook = build_logbook(db.session.get(Property, UUID(record["id"])), date(2027, 2, 1))
 
-    phone_rows = read_phone_rows(phone["html"])
+@pytest.fixture
+def logbook(property_id):
+    return build_logbook(db.session.get(Property, UUID(property_id)), date(2027, 2, 1))
+
+
+def test_phone_and_server_render_the_same_cells(phone_output, logbook):
+    phone_rows = read_phone_rows(phone_output["html"])
     server_days = [day for pool in logbook.pools for day in pool.days]
+
     assert len(phone_rows) > 100
     assert phone_rows == [list_server_cells(row) for day in server_days for row in day.rows]
-    assert phone["fileName"] == get_file_name(logbook)
 
-    # Everything that the phone prints is also on the server's pages: headings, targets, days and cells.
+
+def test_phone_and_server_use_the_same_file_name(phone_output, logbook):
+    assert phone_output["fileName"] == get_file_name(logbook)
+
+
+def test_server_pdf_contains_every_text_that_the_phone_prints(phone_output, logbook):
     pdf_text = remove_layout("".join(read_pdf_pages(render_pdf(logbook))))
-    body = re.sub(
-        r" · Page \d+ of \d+|<th class=\"remarks\">.*?</th>", "", phone["html"].partition("<body>")[2]
-    )
-    heads = [
-        "".join(read_cells(row))
-        for head in re.findall(r"<thead>.*?</thead>", body)
-        for row in head.split("</tr>")
-    ]
-    texts = {*heads, *(unescape(text) for text in re.findall(r">([^<]+)<", body))}
-    assert [text for text in texts if remove_layout(text) not in pdf_text] == []
+
+    phone_texts = list_phone_texts(phone_output["html"])
+
+    assert [text for text in phone_texts if remove_layout(text) not in pdf_text] == []

@@ -56,14 +56,14 @@ def test_retry_delay_doubles(app, clock):
     for _ in range(3):
         deliver_queued_mail()
         delays.append((db.session.scalar(select(QueuedMail.next_attempt_at)) - clock.now).total_seconds())
-        clock.advance(seconds=delays[-1])
+        clock.advance_time(seconds=delays[-1])
 
     assert delays == [5, 10, 20]
 
 
 def test_expired_message_is_dropped(app, clock, mailer):
     queue_mail(build_mail(), timedelta(minutes=10))
-    clock.advance(minutes=10)
+    clock.advance_time(minutes=10)
 
     assert list_subjects(mailer) == []
     assert db.session.scalar(select(QueuedMail)) is None

@@ -42,24 +42,21 @@ def services(services, settings, smtp_server, security, is_certificate_trusted, 
 
 @pytest.fixture
 def deliver_mail(app, smtp_server, security):
-    def deliver(mail, server_security=security):
+    def deliver_over_smtp(mail, server_security=security):
         queue_mail(mail)
-        with smtp_server.run(server_security) as deliveries:
+        with smtp_server.accept_mail(server_security) as deliveries:
             deliver_queued_mail()
         return deliveries
 
-    return deliver
+    return deliver_over_smtp
 
 
 @pytest.mark.parametrize("security", ["starttls", "tls"])
 def test_mail_is_sent_encrypted_and_authenticated(deliver_mail):
     (delivery,) = deliver_mail(MAIL)
 
-    assert (delivery["recipients"], delivery["isSecure"], delivery["user"]) == (
-        [MAIL.recipient],
-        True,
-        "clearwell",
-    )
+    assert delivery["recipients"] == [MAIL.recipient]
+    assert (delivery["isSecure"], delivery["user"]) == (True, "clearwell")
 
 
 def test_text_and_attachment_arrive_unchanged(deliver_mail):
@@ -100,9 +97,9 @@ def test_mail_is_sent_once_after_an_outage(app, clock, smtp_server):
     queue_mail(MAIL)
     deliver_queued_mail()
 
-    with smtp_server.run("starttls") as deliveries:
+    with smtp_server.accept_mail("starttls") as deliveries:
         for _ in range(2):
-            clock.advance(minutes=1)
+            clock.advance_time(minutes=1)
             deliver_queued_mail()
 
     assert len(deliveries) == 1

@@ -13,10 +13,10 @@ def owner(owner):
 
 @pytest.fixture
 def post_invite(owner_client, property_id):
-    def post(email="staff@example.com", role="editor"):
+    def send_invite(email="staff@example.com", role="editor"):
         return owner_client.post(f"/properties/{property_id}/invites", json={"email": email, "role": role})
 
-    return post
+    return send_invite
 
 
 @pytest.fixture

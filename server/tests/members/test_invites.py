@@ -17,7 +17,7 @@ def test_invite_mail_names_the_owner_property_and_role(post_invite, mailer):
 
 
 def test_property_name_cannot_add_a_mail_header(post_invite, owner_client, property_record, mailer):
-    owner_client.save(
+    owner_client.save_changes(
         property_record["id"], build_edit("property", property_record, name="Spa\nBcc: a@example.com")
     )
 
@@ -50,7 +50,7 @@ def test_accepting_gives_the_whole_history(reading, member_url, staff_client, pr
     status = staff_client.get_status()
 
     assert (status["invites"], status["properties"][0]["role"]) == ([], "editor")
-    assert staff_client.pull(property_id)["records"]["readings"] == [reading]
+    assert staff_client.pull_page(property_id)["records"]["readings"] == [reading]
 
 
 def test_accepting_twice_succeeds(member_url, staff_client):
@@ -73,14 +73,14 @@ def test_cancelled_invite_cannot_be_accepted(invite_url, owner_client, staff_cli
 def test_invite_to_a_deleted_property_cannot_be_accepted(
     invite_url, owner_client, staff_client, property_record
 ):
-    owner_client.save(property_record["id"], build_deletion("property", property_record))
+    owner_client.save_changes(property_record["id"], build_deletion("property", property_record))
 
     assert staff_client.post(f"{invite_url}/accept").status_code == 404
 
 
 def test_resend_is_limited_to_one_a_minute(invite_url, owner_client, mailer, clock):
     statuses = [owner_client.post(f"{invite_url}/resend").status_code for _ in range(2)]
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     statuses.append(owner_client.post(f"{invite_url}/resend").status_code)
 
     assert statuses == [204, 429, 204]

@@ -5,7 +5,7 @@ from tests.support.records import build_change, build_reading
 
 
 def test_list_shows_members_invites_and_seats(member_url, post_invite, get_member_list, clock):
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     post_invite("inspector@example.com", "viewer")
 
     member_list = get_member_list()
@@ -61,7 +61,6 @@ def test_removed_member_can_be_invited_again(member_url, owner_client, staff_cli
 def test_owner_membership_is_fixed(owner_client, get_member_list, method):
     url = f"/memberships/{get_member_list()['members'][0]['id']}"
 
-    assert get_error(owner_client.open(url, method=method, json={"role": "viewer"})) == (
-        409,
-        "owner_membership",
-    )
+    response = owner_client.open(url, method=method, json={"role": "viewer"})
+
+    assert get_error(response) == (409, "owner_membership")

@@ -2,21 +2,21 @@ import json
 
 from clearwell.database import db
 from clearwell.records.authorship import remove_authorship
-from tests.support.concurrency import record_statements
 from tests.support.records import build_change, build_edit, build_reading, format_time
+from tests.support.statement_counts import record_statements
 
 
 def test_author_is_erased_from_readings_and_history(
     owner, owner_client, editor, editor_client, property_id, pool
 ):
     changes = [build_change("reading", build_reading(pool, initials="RK")) for _ in range(2)]
-    reading = editor_client.save(property_id, *changes)
-    owner_client.save(property_id, build_edit("reading", reading, ph=7.2))
-    cursor = owner_client.pull(property_id)["nextSince"]
+    reading = editor_client.save_changes(property_id, *changes)
+    owner_client.save_changes(property_id, build_edit("reading", reading, ph=7.2))
+    cursor = owner_client.pull_page(property_id)["nextSince"]
 
     remove_authorship(editor.id)
 
-    readings = owner_client.pull(property_id, cursor)["records"]["readings"]
+    readings = owner_client.pull_page(property_id, cursor)["records"]["readings"]
     assert {(record["initials"], record["updatedBy"]) for record in readings} == {
         ("RK", None),
         ("RK", str(owner.id)),
@@ -30,7 +30,7 @@ def test_other_authors_and_the_order_of_the_history_stay(
 ):
     for index, client in enumerate([editor_client, owner_client, editor_client]):
         edit = build_edit("reading", reading, note=str(index), updatedAt=format_time(minutes=index - 60))
-        reading = client.save(property_id, edit)
+        reading = client.save_changes(property_id, edit)
 
     remove_authorship(editor.id)
 
@@ -44,7 +44,7 @@ def test_statement_count_does_not_grow_with_the_readings(editor, editor_client, 
     statement_counts = []
     for reading_count in (1, 50):
         changes = [build_change("reading", build_reading(pool)) for _ in range(reading_count)]
-        editor_client.save(property_id, *changes)
+        editor_client.save_changes(property_id, *changes)
         with record_statements() as statements:
             remove_authorship(editor.id)
             db.session.flush()

@@ -136,7 +136,7 @@ def test_code_works_once(client):
 
 def test_code_expires(client, clock):
     code = authorize_user(client)["code"]
-    clock.advance(minutes=2)
+    clock.advance_time(minutes=2)
 
     assert get_error(exchange_code(client, code)) == (400, "invalid_code")
 

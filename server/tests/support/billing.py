@@ -5,7 +5,7 @@ NO_ENTITLEMENT = {"proUntil": None, "seatLimit": 0, "productId": None, "store": 
 
 
 def post_receipt(client, store, token):
-    """Always claims the largest plan, which the server must not believe."""
+    """Always claims the largest plan, which the server must not trust."""
     return client.post("/billing/verify", json={"store": store, "productId": SEATS_25, "token": token})
 
 

@@ -14,24 +14,22 @@ class ApiClient(FlaskClient):
         with self.application.app_context():
             return super().open(*args, **kwargs)
 
-    def push(self, property_id, *changes):
+    def push_changes(self, property_id, *changes):
         """Returns the results of a push that must succeed as a whole."""
         response = self.post("/sync/push", json={"propertyId": str(property_id), "changes": list(changes)})
         assert response.status_code == 200, response.text
         return response.json["results"]
 
-    def save(self, property_id, *changes):
+    def save_changes(self, property_id, *changes):
         """Pushes changes that must all apply, and returns the server's version of the last record."""
-        results = self.push(property_id, *changes)
-        assert [(result["status"], result["reason"]) for result in results] == [("applied", None)] * len(
-            changes
-        )
+        results = self.push_changes(property_id, *changes)
+        assert list_outcomes(results) == ["applied"] * len(changes)
         return results[-1]["record"]
 
     def request_pull(self, property_id, since=0, **query):
         return self.get("/sync/pull", query_string={"propertyId": property_id, "since": since, **query})
 
-    def pull(self, property_id, since=0, **query):
+    def pull_page(self, property_id, since=0, **query):
         response = self.request_pull(property_id, since, **query)
         assert response.status_code == 200, response.text
         return response.json
@@ -42,7 +40,7 @@ class ApiClient(FlaskClient):
         return response.json
 
     def pull_records(self, property_id, list_name):
-        return self.pull(property_id)["records"][list_name]
+        return self.pull_page(property_id)["records"][list_name]
 
 
 def list_outcomes(results):

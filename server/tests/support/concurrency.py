@@ -1,8 +1,7 @@
 import time
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from clearwell.database import db
 
@@ -32,17 +31,10 @@ def count_blocked_connections():
         return connection.scalar(text(query))
 
 
-@contextmanager
-def record_statements():
-    """Yields a list with one entry for each execution, so an executemany counts once for each row."""
-    statements = []
-
-    def record_statement(connection, cursor, statement, parameters, context, is_executemany):
-        statements.extend([statement] * (len(parameters) if is_executemany else 1))
-
-    db.session.commit()
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    try:
-        yield statements
-    finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
+def terminate_other_connections(connection):
+    """Closes the other connections to the test database, as a restart does. Returns their count."""
+    query = """
+        SELECT count(pg_terminate_backend(pid, 5000)) FROM pg_stat_activity
+        WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
+    """
+    return connection.scalar(text(query))

@@ -64,7 +64,7 @@ def seed_varied_february(client, property_id, seed):
         changes += _build_reading_changes(pool, parameters, first_day=-2 if index else 2, random=random)
         changes += _build_event_changes(pool)
     unused_pool = build_pool(property_id, name="Wading pool", volumeGallons=21.55, surface="vinyl")
-    results = client.push(property_id, *changes, build_change("pool", unused_pool))
+    results = client.push_changes(property_id, *changes, build_change("pool", unused_pool))
     assert "rejected" not in {result["status"] for result in results}
 
 

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4, uuid5
 
 from clearwell.api.schema import format_instant
 from clearwell.records.schemas import PARAMETER_FIELD_NAMES, ClosureLimits
-from tests.support.fakes import START_TIME
+from tests.fakes.clock import START_TIME
 
 
 def format_time(**offset):
@@ -13,13 +13,13 @@ def format_time(**offset):
     return format_instant(START_TIME + timedelta(**offset))
 
 
-# Early enough that the server caps neither this stamp nor those of later edits.
+# Early enough that the server caps neither this timestamp nor those of later edits.
 CREATED_AT = format_time(days=-1)
 
 
 def _build_record(defaults, overrides):
-    stamps = {"createdAt": CREATED_AT, "updatedAt": CREATED_AT, "deletedAt": None}
-    return {"id": str(uuid4()), **stamps, **defaults, **overrides}
+    timestamps = {"createdAt": CREATED_AT, "updatedAt": CREATED_AT, "deletedAt": None}
+    return {"id": str(uuid4()), **timestamps, **defaults, **overrides}
 
 
 def _build_entry(pool, defaults, overrides):

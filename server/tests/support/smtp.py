@@ -22,7 +22,7 @@ class SmtpServer:
         self._write_certificate()
 
     @contextmanager
-    def run(self, security):
+    def accept_mail(self, security):
         """Yields a list that receives the accepted messages when the block ends."""
         deliveries = []
         arguments = [str(self.port), security, self._key_path, self.certificate_path]

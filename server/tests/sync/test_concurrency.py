@@ -35,11 +35,11 @@ def test_pull_during_an_open_transaction_misses_nothing(
     begin_push(owner, property_id, build_change("reading", slow_reading))
 
     with ThreadPoolExecutor() as executor:
-        executor.submit(editor_client.save, property_id, build_change("reading", fast_reading))
+        executor.submit(editor_client.save_changes, property_id, build_change("reading", fast_reading))
         wait_until(count_blocked_connections)
-        first_page = executor.submit(viewer_client.pull, property_id).result()
+        first_page = executor.submit(viewer_client.pull_page, property_id).result()
         db.session.commit()
-    second_page = viewer_client.pull(property_id, first_page["nextSince"])
+    second_page = viewer_client.pull_page(property_id, first_page["nextSince"])
 
     assert list_reading_ids(first_page) == set()
     assert list_reading_ids(second_page) == {slow_reading["id"], fast_reading["id"]}
@@ -47,7 +47,7 @@ def test_pull_during_an_open_transaction_misses_nothing(
 
 def test_concurrent_edits_all_reach_the_history(owner, property_id, reading):
     pushes = [
-        partial(create_client(owner).push, property_id, build_edit("reading", reading, fc=10 + index))
+        partial(create_client(owner).push_changes, property_id, build_edit("reading", reading, fc=10 + index))
         for index in range(6)
     ]
 
@@ -61,13 +61,13 @@ def test_concurrent_retries_create_one_property(owner, owner_client):
     record = build_property()
     changes = [build_change("property", record), build_change("pool", build_pool(record["id"]))]
 
-    run_concurrently(*[partial(create_client(owner).save, record["id"], *changes) for _ in range(4)])
+    run_concurrently(*[partial(create_client(owner).save_changes, record["id"], *changes) for _ in range(4)])
 
     assert [status["changeSequence"] for status in owner_client.get_status()["properties"]] == [2]
 
 
 def test_concurrent_push_cannot_overwrite_an_id_in_another_property(
-    owner, owner_client, stranger_client, property_id
+    owner, owner_client, non_member_client, property_id
 ):
     pool = build_pool(property_id)
     other_property = build_property()
@@ -77,7 +77,9 @@ def test_concurrent_push_cannot_overwrite_an_id_in_another_property(
 
     with ThreadPoolExecutor() as executor:
         response = executor.submit(
-            stranger_client.post, "/sync/push", json={"propertyId": other_property["id"], "changes": changes}
+            non_member_client.post,
+            "/sync/push",
+            json={"propertyId": other_property["id"], "changes": changes},
         )
         wait_until(count_blocked_connections)
         db.session.commit()
@@ -90,23 +92,25 @@ def test_push_notifies_listeners(database_url, owner_client, property_id, pool):
     with psycopg.connect(database_url, autocommit=True) as connection:
         connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
 
-        owner_client.save(property_id, build_change("reading", build_reading(pool)))
+        owner_client.save_changes(property_id, build_change("reading", build_reading(pool)))
 
         (notification,) = connection.notifies(timeout=WAIT_TIMEOUT_SECONDS, stop_after=1)
     assert json.loads(notification.payload) == {"type": "propertyChanged", "propertyId": property_id}
 
 
-def test_push_proceeds_after_a_frozen_process_times_out(owner, owner_client, property_id, pool, monkeypatch):
+def test_push_proceeds_after_a_suspended_process_times_out(
+    owner, owner_client, property_id, pool, monkeypatch
+):
     monkeypatch.setattr("clearwell.properties.changes.IDLE_LOCK_TIMEOUT_MS", 1000)
     begin_push(owner, property_id, build_change("reading", build_reading(pool)))
     monkeypatch.undo()
     reading = build_reading(pool)
 
     with ThreadPoolExecutor() as executor:
-        push = executor.submit(owner_client.save, property_id, build_change("reading", reading))
+        push = executor.submit(owner_client.save_changes, property_id, build_change("reading", reading))
         try:
             push.result(WAIT_TIMEOUT_SECONDS)
         finally:
             db.session().invalidate()
 
-    assert list_reading_ids(owner_client.pull(property_id)) == {reading["id"]}
+    assert list_reading_ids(owner_client.pull_page(property_id)) == {reading["id"]}

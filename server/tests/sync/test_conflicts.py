@@ -9,7 +9,9 @@ def list_history(record):
 
 
 def test_edit_keeps_the_earlier_version_and_its_author(owner, editor_client, property_id, reading):
-    edited = editor_client.save(property_id, build_edit("reading", reading, ph=7.2, editorInitials="RK"))
+    edited = editor_client.save_changes(
+        property_id, build_edit("reading", reading, ph=7.2, editorInitials="RK")
+    )
 
     (version,) = edited["history"]
     assert (edited["ph"], edited["editorInitials"], edited["updatedByName"]) == (
@@ -22,10 +24,12 @@ def test_edit_keeps_the_earlier_version_and_its_author(owner, editor_client, pro
 
 
 def test_edit_cannot_rewrite_the_origin_of_a_reading(editor_client, property_id, reading, clock):
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     origin = {"createdAt": format_time(days=-9), "createdBy": None, "receivedAt": None, "source": "import"}
 
-    edited = editor_client.save(property_id, build_edit("reading", reading, **origin, history="erased"))
+    edited = editor_client.save_changes(
+        property_id, build_edit("reading", reading, **origin, history="erased")
+    )
 
     assert [edited[key] for key in origin] == [reading[key] for key in origin]
     assert len(edited["history"]) == 1
@@ -36,7 +40,7 @@ def test_every_version_in_one_batch_reaches_the_history(owner_client, property_i
     first_edit = build_edit("reading", creation["record"], ph=7.2, updatedAt=format_time(minutes=-2))
     second_edit = build_edit("reading", first_edit["record"], ph=7.3, updatedAt=format_time(minutes=-1))
 
-    saved = owner_client.save(property_id, creation, first_edit, second_edit)
+    saved = owner_client.save_changes(property_id, creation, first_edit, second_edit)
 
     assert (saved["ph"], list_history(saved)) == (7.3, [(7.1, False), (7.2, False)])
 
@@ -48,27 +52,27 @@ def test_later_edit_wins_in_either_order_of_arrival(
     earlier = build_edit("reading", reading, ph=7.1, updatedAt=format_time(minutes=-10))
     later = build_edit("reading", reading, ph=7.9, updatedAt=format_time(minutes=-5))
     first, second = [earlier, later][::step]
-    owner_client.save(property_id, first)
+    owner_client.save_changes(property_id, first)
 
-    (result,) = owner_client.push(property_id, second)
+    (result,) = owner_client.push_changes(property_id, second)
 
     assert result["status"] == expected_status
     assert (result["record"]["ph"], list_history(result["record"])) == (7.9, [(7.5, False), (7.1, True)])
 
 
 def test_losing_version_reaches_devices_that_already_pulled_the_winner(owner_client, property_id, reading):
-    owner_client.save(property_id, build_edit("reading", reading, ph=7.9, updatedAt=format_time()))
-    cursor = owner_client.pull(property_id)["nextSince"]
+    owner_client.save_changes(property_id, build_edit("reading", reading, ph=7.9, updatedAt=format_time()))
+    cursor = owner_client.pull_page(property_id)["nextSince"]
 
-    owner_client.push(property_id, build_edit("reading", reading, ph=7.1))
+    owner_client.push_changes(property_id, build_edit("reading", reading, ph=7.1))
 
-    (pulled,) = owner_client.pull(property_id, cursor)["records"]["readings"]
+    (pulled,) = owner_client.pull_page(property_id, cursor)["records"]["readings"]
     assert (7.1, True) in list_history(pulled)
 
 
 @pytest.mark.parametrize("names", [("A", "B"), ("B", "A")])
 def test_tie_has_the_same_winner_in_either_order(owner_client, property_id, pool, names):
-    results = owner_client.push(property_id, *[build_edit("pool", pool, name=name) for name in names])
+    results = owner_client.push_changes(property_id, *[build_edit("pool", pool, name=name) for name in names])
 
     assert results[-1]["record"]["name"] == "B"
 
@@ -76,12 +80,12 @@ def test_tie_has_the_same_winner_in_either_order(owner_client, property_id, pool
 def test_clock_an_hour_ahead_does_not_beat_a_later_edit(
     owner_client, editor_client, property_id, reading, clock
 ):
-    capped = editor_client.save(
+    capped = editor_client.save_changes(
         property_id, build_edit("reading", reading, ph=7.1, updatedAt=format_time(hours=1))
     )
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
-    saved = owner_client.save(
+    saved = owner_client.save_changes(
         property_id, build_edit("reading", reading, ph=7.9, updatedAt=format_time(minutes=1))
     )
 
@@ -90,9 +94,11 @@ def test_clock_an_hour_ahead_does_not_beat_a_later_edit(
 
 
 def test_successor_from_a_clock_an_hour_behind_applies(owner_client, editor_client, property_id, reading):
-    current = owner_client.save(property_id, build_edit("reading", reading, ph=7.1, updatedAt=format_time()))
+    current = owner_client.save_changes(
+        property_id, build_edit("reading", reading, ph=7.1, updatedAt=format_time())
+    )
 
-    saved = editor_client.save(
+    saved = editor_client.save_changes(
         property_id, build_edit("reading", current, ph=7.9, updatedAt=format_time(hours=-1))
     )
 
@@ -101,9 +107,9 @@ def test_successor_from_a_clock_an_hour_behind_applies(owner_client, editor_clie
 
 def test_successor_of_a_capped_version_is_not_a_conflict(owner_client, property_id, pool):
     reading = build_reading(pool, updatedAt=format_time(hours=1))
-    owner_client.save(property_id, build_change("reading", reading))
+    owner_client.save_changes(property_id, build_change("reading", reading))
 
-    saved = owner_client.save(
+    saved = owner_client.save_changes(
         property_id, build_edit("reading", reading, ph=7.1, updatedAt=format_time(hours=2))
     )
 
@@ -111,7 +117,7 @@ def test_successor_of_a_capped_version_is_not_a_conflict(owner_client, property_
 
 
 def test_reading_dated_in_the_future_is_kept_with_its_time_of_receipt(owner_client, property_id, pool):
-    saved = owner_client.save(
+    saved = owner_client.save_changes(
         property_id, build_change("reading", build_reading(pool, takenAt=format_time(days=3)))
     )
 
@@ -120,9 +126,11 @@ def test_reading_dated_in_the_future_is_kept_with_its_time_of_receipt(owner_clie
 
 def test_same_import_from_two_devices_is_not_an_edit(owner_client, property_id, pool):
     reading = build_reading(pool, source="import")
-    owner_client.save(property_id, build_change("reading", reading))
+    owner_client.save_changes(property_id, build_change("reading", reading))
 
-    saved = owner_client.save(property_id, build_change("reading", {**reading, "updatedAt": format_time()}))
+    saved = owner_client.save_changes(
+        property_id, build_change("reading", {**reading, "updatedAt": format_time()})
+    )
 
     assert saved["history"] == []
 
@@ -134,6 +142,6 @@ def test_reading_with_a_full_history_refuses_edits_but_can_be_deleted(owner_clie
     ]
     deletion = build_edit("reading", reading, updatedAt=format_time(), deletedAt=format_time())
 
-    results = owner_client.push(property_id, *edits, deletion)
+    results = owner_client.push_changes(property_id, *edits, deletion)
 
     assert list_outcomes(results) == ["applied"] * 100 + ["history_full", "applied"]

@@ -5,10 +5,10 @@ from tests.support.records import build_change, build_edit, build_reading
 
 
 def test_pull_returns_only_what_changed_after_the_cursor(owner_client, property_id, reading):
-    cursor = owner_client.pull(property_id)["nextSince"]
-    edited = owner_client.save(property_id, build_edit("reading", reading, ph=7.2))
+    cursor = owner_client.pull_page(property_id)["nextSince"]
+    edited = owner_client.save_changes(property_id, build_edit("reading", reading, ph=7.2))
 
-    page = owner_client.pull(property_id, cursor)
+    page = owner_client.pull_page(property_id, cursor)
 
     assert {name: records for name, records in page["records"].items() if records} == {"readings": [edited]}
     assert (page["nextSince"], page["hasMore"]) == (cursor + 1, False)
@@ -18,11 +18,11 @@ def test_pages_cover_every_record_once_despite_an_edit_between_them(owner_client
     readings = [build_reading(pool) for _ in range(PAGE_SIZE)]
     for start in range(0, PAGE_SIZE, MAX_CHANGES_PER_PUSH):
         batch = readings[start : start + MAX_CHANGES_PER_PUSH]
-        owner_client.save(property_id, *[build_change("reading", reading) for reading in batch])
+        owner_client.save_changes(property_id, *[build_change("reading", reading) for reading in batch])
 
-    first_page = owner_client.pull(property_id)
-    owner_client.save(property_id, build_edit("reading", readings[-1], ph=7.2))
-    second_page = owner_client.pull(property_id, first_page["nextSince"])
+    first_page = owner_client.pull_page(property_id)
+    owner_client.save_changes(property_id, build_edit("reading", readings[-1], ph=7.2))
+    second_page = owner_client.pull_page(property_id, first_page["nextSince"])
 
     pulled_readings = first_page["records"]["readings"] + second_page["records"]["readings"]
     assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
@@ -30,7 +30,7 @@ def test_pages_cover_every_record_once_despite_an_edit_between_them(owner_client
 
 
 def test_limit_shortens_the_page(owner_client, property_id, reading):
-    page = owner_client.pull(property_id, limit=1)
+    page = owner_client.pull_page(property_id, limit=1)
 
     assert [name for name, records in page["records"].items() if records] == ["properties"]
     assert (page["nextSince"], page["hasMore"]) == (1, True)

@@ -18,7 +18,7 @@ from tests.support.records import (
 @pytest.fixture
 def purge_after(clock):
     def advance_and_purge(**duration):
-        clock.advance(**duration)
+        clock.advance_time(**duration)
         purge_deleted_records()
 
     return advance_and_purge
@@ -31,16 +31,18 @@ def children(owner_client, property_id, pool, reading):
         build_change("addition", build_addition(reading)),
         build_change("closure", build_closure(pool)),
     ]
-    owner_client.save(property_id, *changes)
+    owner_client.save_changes(property_id, *changes)
 
 
 def count_records(client, property_id):
-    return {name: len(records) for name, records in client.pull(property_id)["records"].items() if records}
+    return {
+        name: len(records) for name, records in client.pull_page(property_id)["records"].items() if records
+    }
 
 
 def test_retention_counts_from_the_receipt_of_the_deletion(owner_client, property_id, reading, purge_after):
     deletion = build_edit("reading", reading, deletedAt=format_time(days=-200))
-    owner_client.save(property_id, deletion)
+    owner_client.save_changes(property_id, deletion)
 
     purge_after(days=89)
     assert len(owner_client.pull_records(property_id, "readings")) == 1
@@ -49,8 +51,8 @@ def test_retention_counts_from_the_receipt_of_the_deletion(owner_client, propert
 
 
 def test_restored_reading_is_not_purged(owner_client, property_id, reading, purge_after):
-    deleted = owner_client.save(property_id, build_deletion("reading", reading))
-    restored = owner_client.save(property_id, build_edit("reading", deleted, deletedAt=None))
+    deleted = owner_client.save_changes(property_id, build_deletion("reading", reading))
+    restored = owner_client.save_changes(property_id, build_edit("reading", deleted, deletedAt=None))
 
     purge_after(days=90)
 
@@ -58,7 +60,7 @@ def test_restored_reading_is_not_purged(owner_client, property_id, reading, purg
 
 
 def test_reading_is_purged_with_its_additions(owner_client, property_id, reading, children, purge_after):
-    owner_client.save(property_id, build_deletion("reading", reading))
+    owner_client.save_changes(property_id, build_deletion("reading", reading))
 
     purge_after(days=90)
 
@@ -73,7 +75,7 @@ def test_reading_is_purged_with_its_additions(owner_client, property_id, reading
 def test_pool_is_purged_with_its_records_only(owner_client, property_id, pool, children, purge_after):
     other_pool = build_pool(property_id)
     other_changes = [build_change("pool", other_pool), build_change("reading", build_reading(other_pool))]
-    owner_client.save(property_id, *other_changes, build_deletion("pool", pool))
+    owner_client.save_changes(property_id, *other_changes, build_deletion("pool", pool))
 
     purge_after(days=90)
 
@@ -81,18 +83,18 @@ def test_pool_is_purged_with_its_records_only(owner_client, property_id, pool, c
 
 
 def test_purged_reading_does_not_return(owner_client, property_id, reading, purge_after):
-    owner_client.save(property_id, build_deletion("reading", reading))
+    owner_client.save_changes(property_id, build_deletion("reading", reading))
     purge_after(days=90)
 
-    (result,) = owner_client.push(property_id, build_edit("reading", reading, ph=7.2))
+    (result,) = owner_client.push_changes(property_id, build_edit("reading", reading, ph=7.2))
 
     assert (result["reason"], result["record"]) == ("record_purged", None)
 
 
 def test_only_a_cursor_that_missed_the_deletion_expires(owner_client, property_id, reading, purge_after):
-    old_cursor = owner_client.pull(property_id)["nextSince"]
-    owner_client.save(property_id, build_deletion("reading", reading))
-    current_cursor = owner_client.pull(property_id)["nextSince"]
+    old_cursor = owner_client.pull_page(property_id)["nextSince"]
+    owner_client.save_changes(property_id, build_deletion("reading", reading))
+    current_cursor = owner_client.pull_page(property_id)["nextSince"]
 
     purge_after(days=90)
 
@@ -101,11 +103,11 @@ def test_only_a_cursor_that_missed_the_deletion_expires(owner_client, property_i
     assert owner_client.request_pull(property_id, current_cursor).status_code == 200
 
 
-def test_purge_of_a_live_addition_expires_every_cursor(
+def test_purge_of_an_undeleted_addition_expires_every_cursor(
     owner_client, property_id, reading, children, purge_after
 ):
-    owner_client.save(property_id, build_deletion("reading", reading))
-    current_cursor = owner_client.pull(property_id)["nextSince"]
+    owner_client.save_changes(property_id, build_deletion("reading", reading))
+    current_cursor = owner_client.pull_page(property_id)["nextSince"]
 
     purge_after(days=90)
 
@@ -117,7 +119,7 @@ class TestPurgedProperty:
     def purged_property(
         self, owner_client, viewer_client, property_id, property_record, children, purge_after
     ):
-        owner_client.save(property_id, build_deletion("property", property_record))
+        owner_client.save_changes(property_id, build_deletion("property", property_record))
         purge_after(days=90)
 
     def test_is_revoked_for_every_member(self, owner_client, viewer_client, property_id):
@@ -125,7 +127,7 @@ class TestPurgedProperty:
             assert (status["properties"], status["revokedPropertyIds"]) == ([], [property_id])
 
     def test_cannot_be_created_again(self, owner_client, property_id, property_record, pool):
-        results = owner_client.push(
+        results = owner_client.push_changes(
             property_id, build_change("property", property_record), build_change("pool", pool)
         )
 

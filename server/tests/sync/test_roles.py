@@ -21,7 +21,7 @@ from tests.support.records import (
 
 def save_records(client):
     records = build_record_of_each_type()
-    client.save(records["property"]["id"], *[build_change(*item) for item in records.items()])
+    client.save_changes(records["property"]["id"], *[build_change(*item) for item in records.items()])
     return records
 
 
@@ -36,8 +36,8 @@ def property_id(records):
 
 
 @pytest.fixture
-def stranger_records(stranger_client):
-    return save_records(stranger_client)
+def non_member_records(non_member_client):
+    return save_records(non_member_client)
 
 
 def create_member_client(property_id, role, status):
@@ -47,13 +47,13 @@ def create_member_client(property_id, role, status):
 
 
 def test_owner_edits_every_type(owner_client, property_id, records):
-    results = owner_client.push(property_id, *[build_edit(*item) for item in records.items()])
+    results = owner_client.push_changes(property_id, *[build_edit(*item) for item in records.items()])
 
     assert list_outcomes(results) == ["applied"] * 7
 
 
 def test_editor_edits_everything_but_the_property_its_pools_and_targets(editor_client, property_id, records):
-    results = editor_client.push(property_id, *[build_edit(*item) for item in records.items()])
+    results = editor_client.push_changes(property_id, *[build_edit(*item) for item in records.items()])
 
     assert list_outcomes(results) == ["owner_only"] * 3 + ["applied"] * 4
 
@@ -64,11 +64,11 @@ def test_editor_cannot_create_a_pool_or_a_target(editor_client, property_id, rec
         build_change("target", build_target(records["pool"], "fc")),
     ]
 
-    assert list_outcomes(editor_client.push(property_id, *changes)) == ["owner_only"] * 2
+    assert list_outcomes(editor_client.push_changes(property_id, *changes)) == ["owner_only"] * 2
 
 
 def test_editor_deletes_nothing(editor_client, property_id, records):
-    results = editor_client.push(property_id, *[build_deletion(*item) for item in records.items()])
+    results = editor_client.push_changes(property_id, *[build_deletion(*item) for item in records.items()])
 
     assert list_outcomes(results) == ["owner_only"] * 7
 
@@ -85,68 +85,75 @@ def test_member_without_write_access_gets_403(property_id, records, role, status
     assert member_client.request_pull(property_id).status_code == expected_pull_status
 
 
-def test_stranger_cannot_pull_or_claim_a_property(stranger_client, property_id, records):
+def test_non_member_cannot_claim_a_property(non_member_client, property_id, records):
     payload = {"propertyId": property_id, "changes": [build_change("property", records["property"])]}
 
-    assert stranger_client.post("/sync/push", json=payload).status_code == 403
-    assert stranger_client.request_pull(property_id).status_code == 403
+    assert non_member_client.post("/sync/push", json=payload).status_code == 403
+
+
+def test_non_member_cannot_pull(non_member_client, property_id):
+    assert non_member_client.request_pull(property_id).status_code == 403
 
 
 def test_push_to_an_unknown_property_is_403(owner_client):
-    assert (
-        owner_client.post("/sync/push", json={"propertyId": str(uuid4()), "changes": []}).status_code == 403
-    )
+    response = owner_client.post("/sync/push", json={"propertyId": str(uuid4()), "changes": []})
+
+    assert response.status_code == 403
 
 
 @pytest.mark.parametrize(
     ("overrides", "expected_reason"), [({}, "id_conflict"), ({"createdAt": "invalid"}, "invalid_record")]
 )
 def test_ids_of_another_property_are_rejected_without_their_contents(
-    owner_client, stranger_client, property_id, records, stranger_records, overrides, expected_reason
+    owner_client, non_member_client, property_id, records, non_member_records, overrides, expected_reason
 ):
-    page = owner_client.pull(property_id)
+    page = owner_client.pull_page(property_id)
     changes = [build_edit(record_type, record, **overrides) for record_type, record in records.items()]
 
-    results = stranger_client.push(stranger_records["property"]["id"], *changes)
+    results = non_member_client.push_changes(non_member_records["property"]["id"], *changes)
 
     assert [(result["reason"], result["record"]) for result in results] == [(expected_reason, None)] * 7
-    assert owner_client.pull(property_id) == page
+    assert owner_client.pull_page(property_id) == page
 
 
-def test_record_of_another_property_cannot_be_moved_into_ones_own(stranger_client, records, stranger_records):
-    change = build_edit("reading", records["reading"], poolId=stranger_records["pool"]["id"])
+def test_record_of_another_property_cannot_be_moved_into_ones_own(
+    non_member_client, records, non_member_records
+):
+    change = build_edit("reading", records["reading"], poolId=non_member_records["pool"]["id"])
 
-    assert list_outcomes(stranger_client.push(stranger_records["property"]["id"], change)) == ["id_conflict"]
+    assert list_outcomes(non_member_client.push_changes(non_member_records["property"]["id"], change)) == [
+        "id_conflict"
+    ]
 
 
 def test_record_cannot_be_created_under_a_parent_of_another_property(
-    stranger_client, property_id, records, stranger_records
+    non_member_client, property_id, records, non_member_records
 ):
     changes = [
         build_change("pool", build_pool(property_id)),
         build_change("target", build_target(records["pool"], "fc")),
         build_change("reading", build_reading(records["pool"])),
-        build_change("addition", build_addition(records["reading"], poolId=stranger_records["pool"]["id"])),
-        build_change("addition", build_addition(stranger_records["reading"], poolId=records["pool"]["id"])),
+        build_change("addition", build_addition(records["reading"], poolId=non_member_records["pool"]["id"])),
+        build_change("addition", build_addition(non_member_records["reading"], poolId=records["pool"]["id"])),
         build_change("closure", build_closure(records["pool"])),
         build_change("incident", build_incident(records["pool"])),
     ]
 
-    results = stranger_client.push(stranger_records["property"]["id"], *changes)
+    results = non_member_client.push_changes(non_member_records["property"]["id"], *changes)
 
     assert list_outcomes(results) == ["parent_missing"] * 7
 
 
 def test_push_cannot_create_a_second_property(owner_client, property_id):
-    assert list_outcomes(owner_client.push(property_id, build_change("property", build_property()))) == [
-        "id_conflict"
-    ]
+    results = owner_client.push_changes(property_id, build_change("property", build_property()))
+
+    assert list_outcomes(results) == ["id_conflict"]
 
 
 def test_parent_never_changes(owner_client, property_id, records):
-    other_pool = owner_client.save(property_id, build_change("pool", build_pool(property_id)))
+    other_pool = owner_client.save_changes(property_id, build_change("pool", build_pool(property_id)))
 
-    results = owner_client.push(
+    results = owner_client.push_changes(
         property_id, build_edit("reading", records["reading"], poolId=other_pool["id"])
     )
 
@@ -154,9 +161,9 @@ def test_parent_never_changes(owner_client, property_id, records):
 
 
 def test_addition_must_be_in_the_pool_of_its_reading(owner_client, property_id, records):
-    other_pool = owner_client.save(property_id, build_change("pool", build_pool(property_id)))
+    other_pool = owner_client.save_changes(property_id, build_change("pool", build_pool(property_id)))
     addition = build_addition(records["reading"], poolId=other_pool["id"])
 
-    assert list_outcomes(owner_client.push(property_id, build_change("addition", addition))) == [
-        "parent_missing"
-    ]
+    results = owner_client.push_changes(property_id, build_change("addition", addition))
+
+    assert list_outcomes(results) == ["parent_missing"]

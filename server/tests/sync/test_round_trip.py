@@ -40,11 +40,11 @@ def property_id(records):
 @pytest.fixture
 def results(owner_client, property_id, records):
     changes = [build_change(record_type, record) for (record_type, _), record in records.items()]
-    return owner_client.push(property_id, *changes)
+    return owner_client.push_changes(property_id, *changes)
 
 
 def test_pull_returns_every_pushed_field_unchanged(owner_client, property_id, records, results):
-    pulled_records = owner_client.pull(property_id)["records"]
+    pulled_records = owner_client.pull_page(property_id)["records"]
 
     for (_, list_name), record in records.items():
         (pulled_record,) = pulled_records[list_name]
@@ -52,13 +52,13 @@ def test_pull_returns_every_pushed_field_unchanged(owner_client, property_id, re
 
 
 def test_push_and_pull_return_the_same_records(owner_client, property_id, results):
-    pulled_records = owner_client.pull(property_id)["records"]
+    pulled_records = owner_client.pull_page(property_id)["records"]
 
     assert [[result["record"]] for result in results] == list(pulled_records.values())
 
 
 def test_json_from_postgresql_equals_that_of_the_schema(owner_client, property_id, records, results):
-    owner_client.save(property_id, build_edit("reading", records["reading", "readings"], tempF=82))
+    owner_client.save_changes(property_id, build_edit("reading", records["reading", "readings"], tempF=82))
 
     response = owner_client.request_pull(property_id)
 

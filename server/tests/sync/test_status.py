@@ -20,8 +20,8 @@ def test_member_sees_role_sequence_and_the_owners_pro(owner, clock, property_id,
     ]
 
 
-def test_stranger_sees_nothing(stranger_client, property_id):
-    status = stranger_client.get_status()
+def test_non_member_sees_nothing(non_member_client, property_id):
+    status = non_member_client.get_status()
 
     assert (status["properties"], status["invites"], status["revokedPropertyIds"]) == ([], [], [])
 
@@ -64,7 +64,7 @@ def test_revoked_membership_stays_listed_after_the_user_joins_again(property_id)
 
 
 def test_deleted_property_stays_listed(owner_client, property_id, property_record):
-    owner_client.save(property_id, build_deletion("property", property_record))
+    owner_client.save_changes(property_id, build_deletion("property", property_record))
 
     assert [status["id"] for status in owner_client.get_status()["properties"]] == [property_id]
 
@@ -74,7 +74,7 @@ def test_creator_becomes_the_owner_with_the_seats_of_the_account(app):
     client = create_client(user)
     record = build_property(ownerId="someone else", seatLimit=1000)
 
-    saved = client.save(record["id"], build_change("property", record))
+    saved = client.save_changes(record["id"], build_change("property", record))
 
     assert (saved["ownerId"], saved["seatLimit"]) == (str(user.id), 5)
     assert client.get_status()["properties"][0]["role"] == "owner"

@@ -57,7 +57,7 @@ def test_invalid_change_is_rejected_alone(owner_client, property_id, pool, readi
     }
     record = records[record_type]
 
-    results = owner_client.push(
+    results = owner_client.push_changes(
         property_id, build_change(record_type, {**record, **overrides}), build_change(record_type, record)
     )
 
@@ -79,7 +79,7 @@ def test_invalid_change_is_rejected_alone(owner_client, property_id, pool, readi
     ids=lambda value: ascii(value)[:40],
 )
 def test_boundary_value_is_stored_unchanged(owner_client, property_id, pool, overrides):
-    owner_client.save(property_id, build_change("reading", build_reading(pool, **overrides)))
+    owner_client.save_changes(property_id, build_change("reading", build_reading(pool, **overrides)))
 
     (pulled,) = owner_client.pull_records(property_id, "readings")
 
@@ -89,11 +89,11 @@ def test_boundary_value_is_stored_unchanged(owner_client, property_id, pool, ove
 def test_cleared_target_is_valid(owner_client, property_id, pool):
     target = build_target(pool, min=None, ideal=None, max=None)
 
-    assert owner_client.save(property_id, build_change("target", target)) == target
+    assert owner_client.save_changes(property_id, build_change("target", target)) == target
 
 
 def test_invalid_edit_returns_the_stored_record(owner_client, property_id, reading):
-    (result,) = owner_client.push(property_id, build_edit("reading", reading, ph=99))
+    (result,) = owner_client.push_changes(property_id, build_edit("reading", reading, ph=99))
 
     assert result["record"] == reading
 
@@ -104,7 +104,7 @@ def test_invalid_edit_returns_the_stored_record(owner_client, property_id, readi
 def test_malformed_change_is_rejected_alone(owner_client, property_id, pool, overrides):
     changes = [build_change("reading", build_reading(pool)) for _ in range(2)]
 
-    results = owner_client.push(property_id, {**changes[0], **overrides}, changes[1])
+    results = owner_client.push_changes(property_id, {**changes[0], **overrides}, changes[1])
 
     assert list_outcomes(results) == ["invalid_record", "applied"]
 
@@ -112,7 +112,7 @@ def test_malformed_change_is_rejected_alone(owner_client, property_id, pool, ove
 def test_children_of_an_invalid_property_are_rejected(owner_client):
     record = build_property(name="")
 
-    results = owner_client.push(
+    results = owner_client.push_changes(
         record["id"], build_change("property", record), build_change("pool", build_pool(record["id"]))
     )
 

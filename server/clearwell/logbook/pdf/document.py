@@ -48,7 +48,9 @@ def render_pdf(logbook: Logbook) -> bytes:
     output = BytesIO()
     with _render_lock:
         pages = [
-            page for pool_month in logbook.pools for page in _paginate(logbook, pool_month, width, height)
+            page
+            for pool_month in logbook.pools
+            for page in _paginate_pool(logbook, pool_month, width, height)
         ]
         pages = pages or [Page(build_heading(logbook, None, width, is_continued=False), has_signature=True)]
         canvas = Canvas(output, pagesize=page_size, lang="en")
@@ -59,27 +61,27 @@ def render_pdf(logbook: Logbook) -> bytes:
             layer = TextLayer(canvas)
             _draw_page(layer, page, width, height)
             _draw_footer(layer, logbook, f"Page {page_number} of {len(pages)}", width)
-            layer.draw()
+            layer.draw_text()
             canvas.showPage()
         canvas.save()
     return output.getvalue()
 
 
-def _paginate(logbook: Logbook, pool_month: PoolMonth, width: float, height: float) -> list[Page]:
+def _paginate_pool(logbook: Logbook, pool_month: PoolMonth, width: float, height: float) -> list[Page]:
     layout = calculate_table_layout(pool_month, width)
     rows = list_table_rows(pool_month, layout)
     later_heading = build_heading(logbook, pool_month, width, is_continued=True)
     pages = [Page(build_heading(logbook, pool_month, width, is_continued=False), layout, pool_month.columns)]
     body_height = height - TABLE_HEAD_HEIGHT - FOOTER_HEIGHT
-    free_height = body_height - pages[0].heading.height
+    remaining_height = body_height - pages[0].heading.height
     for row in rows:
-        # The signature line stays with the last row, so nobody signs an empty page.
+        # The signature line stays with the last row, so that it is never alone on a page.
         row_height = row.height + (SIGNATURE_HEIGHT if row is rows[-1] else 0)
-        if row_height > free_height:
+        if row_height > remaining_height:
             pages.append(Page(later_heading, layout, pool_month.columns))
-            free_height = body_height - later_heading.height
+            remaining_height = body_height - later_heading.height
         pages[-1].rows.append(row)
-        free_height -= row_height
+        remaining_height -= row_height
     pages[-1].has_signature = True
     return pages
 

@@ -118,6 +118,6 @@ class TextLayer:
                 self._text_object.setFont(font, style.size)
             self._text_object.textOut(run)
 
-    def draw(self) -> None:
+    def draw_text(self) -> None:
         """Draws the text over every shape of the page."""
         self.canvas.drawText(self._text_object)

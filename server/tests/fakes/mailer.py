@@ -1,21 +1,7 @@
 import re
-from datetime import UTC, datetime, timedelta
 
 from clearwell.database import db
 from clearwell.mail.outbox import deliver_queued_mail
-
-START_TIME = datetime(2027, 3, 14, 12, tzinfo=UTC)
-
-
-class FakeClock:
-    def __init__(self):
-        self.now = START_TIME
-
-    def get_current_time(self):
-        return self.now
-
-    def advance(self, **duration):
-        self.now += timedelta(**duration)
 
 
 class FakeMailer:

@@ -1,11 +1,10 @@
+"""Builds the `Logbook` of a property and a month, within the size limits."""
+
 import re
 from datetime import date
 
 from clearwell.api.errors import ApiError
-from clearwell.auth.models import User
-from clearwell.billing.entitlements import has_pro
 from clearwell.context import get_current_time
-from clearwell.database import db
 from clearwell.logbook.display.options import DisplayOptions
 from clearwell.logbook.pool_month import build_pool_month
 from clearwell.logbook.queries import count_records, list_pools, load_pool_records
@@ -27,12 +26,6 @@ class LogbookTooLargeError(ApiError):
             f"The limits are {MAX_POOL_COUNT} and {MAX_RECORD_COUNT}."
         )
         super().__init__(422, "logbook_too_large", message)
-
-
-def require_pro(user: User, property_row: Property) -> None:
-    """Raises 403 unless `user` or the property's owner has Pro."""
-    if not has_pro(user) and not has_pro(db.session.get_one(User, property_row.owner_id)):
-        raise ApiError(403, "pro_required", "The PDF needs Pro on the caller's or the owner's account.")
 
 
 def build_logbook(property_row: Property, month: date) -> Logbook:
