@@ -2,6 +2,7 @@
 
 The database is created if it is absent, and migrated. Rate limits are off. Mail is not sent: each subject
 is printed, and GET /dev/mailbox?email= lists the messages. POST /dev/pro {email, productId} grants Pro.
+POST /dev/purge advances the clock past the retention period, and purges.
 Test logins: owner@, editor@, viewer@, free@ and empty@example.com.
 """
 
@@ -11,6 +12,7 @@ import signal
 from contextlib import ExitStack, suppress
 
 import psycopg
+from sqlalchemy.exc import ProgrammingError
 from werkzeug.serving import make_server
 
 from clearwell.context import get_settings
@@ -23,6 +25,8 @@ from dev.server.database import create_database, drop_database, migrate_database
 from dev.server.demo_data.accounts import load_demo_data
 from dev.server.identity_provider import IdentityProvider
 from dev.server.threads import serve_app_in_thread, serve_gateway_in_thread
+
+DATABASE_ADVICE = "Start PostgreSQL and create your role as README.md describes, or set DATABASE_URL."
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -39,7 +43,16 @@ def create_database_or_exit(database_url: str) -> None:
     try:
         create_database(database_url)
     except psycopg.Error as error:
-        raise SystemExit(f"Cannot use PostgreSQL at DATABASE_URL: {str(error).splitlines()[0]}") from None
+        raise SystemExit(f"Cannot use PostgreSQL: {str(error).splitlines()[0]}. {DATABASE_ADVICE}") from None
+
+
+def migrate_database_or_exit(database_url: str) -> None:
+    try:
+        migrate_database(database_url)
+    except ProgrammingError as error:
+        if isinstance(error.orig, psycopg.errors.InsufficientPrivilege):
+            raise SystemExit("The database belongs to another role. Set DATABASE_URL to a new one.") from None
+        raise
 
 
 def run_server(arguments: argparse.Namespace, cleanup: ExitStack) -> None:
@@ -47,7 +60,7 @@ def run_server(arguments: argparse.Namespace, cleanup: ExitStack) -> None:
     create_database_or_exit(database_url)
     if arguments.drop_database_on_exit:
         cleanup.callback(drop_database, database_url)
-    migrate_database(database_url)
+    migrate_database_or_exit(database_url)
     sso_issuer_url = cleanup.enter_context(serve_app_in_thread(IdentityProvider().app))
     app = create_development_app(database_url, sso_issuer_url)
     with app.app_context():
