@@ -1,7 +1,5 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -39,20 +37,6 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       </Column>
       {children ? <Column style={styles.actions}>{children}</Column> : null}
     </Column>
-  );
-}
-
-interface ErrorStateProps {
-  title: string;
-  message: string;
-  onRetry: () => void;
-}
-
-export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
-  return (
-    <EmptyState icon={CloudAlert} title={title} message={message}>
-      <Button label="Try again" onPress={onRetry} />
-    </EmptyState>
   );
 }
 

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useFocusState } from '../hooks/useFocusState';
+import { FieldError } from './FieldError';
 import { Row } from './Stack';
 import { getMaxFontScale, Text } from './Text';
-import { FieldError } from './TextField';
 import { INPUT_TEXT_STYLES, RADII, SPACING } from './theme/tokens';
 import { createThemedStyles, useColors } from './theme/useTheme';
 

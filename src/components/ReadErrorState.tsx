@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 
 export function ReadErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Footnote } from './Footnote';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { type ColorName, SPACING } from './theme/tokens';
@@ -26,15 +27,6 @@ export function Section({ title, titleColor = 'textMuted', footnote, children }:
   );
 }
 
-export function Footnote({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Text variant="secondary" color="textMuted" style={styles.footnote}>
-      {children}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   title: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xs },
-  footnote: { paddingHorizontal: SPACING.xs },
 });

@@ -1,13 +1,7 @@
-import { type ReactElement, type Ref, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  type StyleProp,
-  TextInput,
-  type TextInputProps,
-  type TextStyle,
-  View,
-} from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { useFocusState } from '../hooks/useFocusState';
+import { FieldError } from './FieldError';
 import { Column } from './Stack';
 import { getMaxFontScale, Text } from './Text';
 import { INPUT_TEXT_STYLES, OPACITY, RADII, SIZES, SPACING } from './theme/tokens';
@@ -77,25 +71,6 @@ export function TextField({
         )
       )}
     </Column>
-  );
-}
-
-export function FieldError({
-  message,
-  style,
-}: {
-  message: string;
-  style?: StyleProp<TextStyle>;
-}): ReactElement {
-  const styles = useStyles();
-  // `Text` ignores `aria-live`, and iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  return (
-    <Text role="alert" variant="captionStrong" color="danger" style={[styles.note, style]}>
-      {message}
-    </Text>
   );
 }
 

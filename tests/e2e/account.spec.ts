@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { receiveCode } from './support/api';
+import { fillInputs, getButton } from './support/controls';
 import { createAccount, createEmail, expect, test } from './support/fixtures';
-import { fillInputs, getButton } from './support/readingActions';
-import { openTab } from './support/teamActions';
+import { openTab } from './support/navigation';
 
 async function signInAtProvider(page: Page, { isVerified }: { isVerified: boolean }) {
   const [popup] = await Promise.all([

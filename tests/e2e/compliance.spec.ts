@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
+import { fillInputs, getButton } from './support/controls';
 import { createAccount, expect, test } from './support/fixtures';
+import { openPool, openTab } from './support/navigation';
 import { readPdfText } from './support/pdf';
-import { fillInputs, getButton, openPool } from './support/readingActions';
-import { openTab } from './support/teamActions';
 
 const LOG_BUTTON = 'Log Main pool, Harbor Hotel';
 const LAST_YEAR = new Date(Date.now() - 365 * 86_400_000).toISOString();

@@ -1,11 +1,12 @@
-import { logStep, openCalculator, openCorrections } from './support/dosingActions';
+import { fillInputs, getButton } from './support/controls';
+import { logStep, openCorrections } from './support/dosingActions';
 import { createAccount, expect, test } from './support/fixtures';
-import { fillInputs, getButton } from './support/readingActions';
+import { openTab } from './support/navigation';
 
 const UNBALANCED_TEST = { fc: 1, ph: 7.9, ta: 100, ch: 300, cya: 0, tds: 1000, tempF: 82 };
 
 async function calculateDichlorDose(page) {
-  await openCalculator(page);
+  await openTab(page, 'Calculator');
   await fillInputs(page, { Volume: '20,000', Current: '1', Target: '3' });
   await page.getByLabel('Product').selectOption({ label: 'Dichlor 56%' });
 }
@@ -24,9 +25,9 @@ test('the same dose in metric units is 272 g, with the volume in liters', async 
   const { page } = await openDevice(await createAccount({ isPro: true }));
   await calculateDichlorDose(page);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('radio', { name: /^Metric/ }).click();
-  await openCalculator(page);
+  await openTab(page, 'Calculator');
 
   await expect(page.getByText('272 g', { exact: true })).toBeVisible();
   await expect(page.getByText('Add to 75,708 L')).toBeVisible();
@@ -34,7 +35,7 @@ test('the same dose in metric units is 272 g, with the volume in liters', async 
 
 test('liquid chlorine from 5 to 3 ppm asks for a product that lowers it', async ({ openDevice }) => {
   const { page } = await openDevice(await createAccount());
-  await openCalculator(page);
+  await openTab(page, 'Calculator');
 
   await fillInputs(page, { Volume: '20000', Current: '5', Target: '3' });
 
@@ -87,7 +88,7 @@ test('a new free account gets from its first test to a logged chlorine dose', as
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^32.1 fl oz liquid chlorine/)).toBeVisible();
   await getButton(page, 'Back').click();
-  await openCalculator(page);
+  await openTab(page, 'Calculator');
 
   await expect(page.getByText('16.1 fl oz', { exact: true })).toBeVisible();
   await expect(page.getByText(/^Not before /)).toBeVisible();

@@ -1,5 +1,6 @@
 import { addDays } from '../../src/utils/time/localTime';
 import { createAccount, expect, test } from './support/fixtures';
+import { openTab } from './support/navigation';
 import { readPdfPages } from './support/pdf';
 
 const YEAR = new Date().getUTCFullYear() - 1;
@@ -10,7 +11,7 @@ function buildPastReading(takenAt: string, values) {
 }
 
 async function openLogbook({ page }, month: string) {
-  await page.getByRole('tab', { name: 'Logbook' }).click();
+  await openTab(page, 'Logbook');
   await page.getByRole('combobox', { name: 'Month' }).selectOption({ label: month });
 }
 
@@ -111,7 +112,7 @@ test('plots only the last week of pH over its target band, and opens a tapped po
   );
   const { page } = await openDevice(account);
 
-  await page.getByRole('tab', { name: 'Trends' }).click();
+  await openTab(page, 'Trends');
   await page.getByRole('checkbox', { name: 'Chlorine' }).click();
   await page.getByRole('radio', { name: '7 days' }).click();
 

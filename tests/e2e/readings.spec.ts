@@ -1,15 +1,12 @@
 import { setTextScale } from '../screenshots/support/textScale';
+import { createOwnerWithPool } from './support/account';
+import { fillInputs, getButton, getInput } from './support/controls';
 import { createAccount, expect, test } from './support/fixtures';
-import { fillInputs, getButton, getInput, openPool, openReading } from './support/readingActions';
+import { openPool, openReading, openTab } from './support/navigation';
 import { setScreen, SMALL_SCREEN } from './support/screens';
 
 const KEYPAD_HEIGHT = 216;
 const LOG_BUTTON = 'Log Main pool, Harbor Hotel';
-
-async function createOwnerWithPool() {
-  const owner = await createAccount();
-  return { owner, pool: await owner.seedPool() };
-}
 
 test('a new pool is listed with no readings', async ({ openDevice }) => {
   const { page } = await openDevice(await createAccount());
@@ -57,7 +54,7 @@ test('a reading saved offline reaches a second device after reconnecting', async
 
   await firstDevice.goOnline();
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText('· 0 pending')).toBeVisible();
 
   await secondPage.reload();

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { buildReading } from '../support/builders';
 import { readMailbox } from './support/api';
+import { fillInputs, getButton, getInput } from './support/controls';
 import { createAccount, expect, test } from './support/fixtures';
-import { fillInputs, getButton, getInput, openPool, openReading } from './support/readingActions';
-import { createTeam, openProperty, removeMember } from './support/teamActions';
+import { openPool, openProperty, openReading } from './support/navigation';
+import { createTeam, removeMember } from './support/teamActions';
 
 const LOG_BUTTON = 'Log Main pool, Harbor Hotel';
 

@@ -1,5 +1,6 @@
 import { createAccount, expect, test } from './support/fixtures';
-import { chooseCsvFile, openTransfer } from './support/transfer';
+import { openTab } from './support/navigation';
+import { chooseCsvFile, openTransfer } from './support/transferActions';
 
 const CSV = [
   'Harbor Hotel pool log',
@@ -29,7 +30,7 @@ test('imports a file offline, finds it in Trends and on a second device, and exp
   await expect(page.getByText(/2 readings/).first()).toBeVisible();
 
   await device.goOnline();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   const secondDevice = await openDevice(owner, { timezoneId: 'America/New_York' });
   await openTransfer(secondDevice, 'Export a CSV file');
@@ -60,7 +61,7 @@ test('stores each reading once when two offline devices import the same file', a
     await chooseCsvFile(device, 'Date,pH,Initials\n2025-04-03,7.4,JM\n2025-04-04,7.5,JM');
     await device.page.getByRole('button', { name: 'Import 2 readings' }).click();
     await device.page.getByRole('button', { name: 'View in Trends' }).click();
-    await device.page.getByRole('tab', { name: 'Settings' }).click();
+    await openTab(device.page, 'Settings');
   }
 
   for (const device of devices) {

@@ -1,14 +1,16 @@
-import { createAccount, expect, test } from '../e2e/support/fixtures';
-import { fillInputs, getButton, openPool } from '../e2e/support/readingActions';
-import { openTab } from '../e2e/support/teamActions';
+import { createOwnerWithPool } from '../e2e/support/account';
+import { fillInputs, getButton } from '../e2e/support/controls';
+import { expect, test } from '../e2e/support/fixtures';
+import { openPool, openTab } from '../e2e/support/navigation';
 import { captureState } from './support/capture';
 
 const YESTERDAY = new Date(Date.now() - 86_400_000).toISOString();
 
 async function createOwnerWithReading(values: object, poolOverrides = {}) {
-  const owner = await createAccount();
-  const pool = await owner.seedPool({ createdAt: YESTERDAY, ...poolOverrides });
-  await owner.seedReadings(pool, [values]);
+  const { owner } = await createOwnerWithPool({
+    pool: { createdAt: YESTERDAY, ...poolOverrides },
+    readings: [values],
+  });
   return owner;
 }
 

@@ -1,22 +1,23 @@
 import { DAY_MS } from '../../src/utils/time/localTime';
-import { logStep, openCalculator, openCorrections } from '../e2e/support/dosingActions';
+import { createOwnerWithPool } from '../e2e/support/account';
+import { fillInputs, getButton } from '../e2e/support/controls';
+import { logStep, openCorrections } from '../e2e/support/dosingActions';
 import { createAccount, expect, test } from '../e2e/support/fixtures';
-import { fillInputs, getButton } from '../e2e/support/readingActions';
+import { openTab } from '../e2e/support/navigation';
 import { captureState } from './support/capture';
 
 const FULL_TEST = { fc: 3, ph: 7.5, cc: 0.2, tempF: 82, ta: 100, ch: 300, cya: 30, tds: 1000 };
 const FULL_LENGTH = { isFullLength: true };
 
 async function createOwner(readings, { isPro = true, pool = {} } = {}) {
-  const owner = await createAccount({ isPro });
-  await owner.seedReadings(await owner.seedPool(pool), readings);
+  const { owner } = await createOwnerWithPool({ isPro, pool, readings });
   return owner;
 }
 
 test('calculator', async ({ openDevice }) => {
   const device = await openDevice(await createOwner([{ ...FULL_TEST, fc: 1, ph: 7.6 }]));
   const { page } = device;
-  await openCalculator(page);
+  await openTab(page, 'Calculator');
   await page.getByLabel('Product').selectOption({ label: 'Dichlor 56%' });
   await captureState(device, 'calculator-dose', FULL_LENGTH);
 
@@ -38,7 +39,7 @@ test('calculator', async ({ openDevice }) => {
 
 test('calculator on the free plan', async ({ openDevice }) => {
   const device = await openDevice(await createAccount());
-  await openCalculator(device.page);
+  await openTab(device.page, 'Calculator');
   await captureState(device, 'calculator-empty');
 
   await device.page.getByRole('radio', { name: 'pH' }).click();

@@ -1,5 +1,6 @@
 import { addDays, addMonths } from '../../src/utils/time/localTime';
 import { createAccount, expect, test, TEST_LOGINS } from '../e2e/support/fixtures';
+import { openTab } from '../e2e/support/navigation';
 import { buildAddition, buildClosure, buildIncident } from '../support/builders';
 import { buildDailyReadings } from '../support/logbookBuilders';
 import { captureState } from './support/capture';
@@ -9,10 +10,6 @@ const LAST_MONTH = addMonths(TODAY.slice(0, 7), -1);
 
 function getLastMonthInstant(day: number, time: string) {
   return `${LAST_MONTH}-${day}T${time}:00.000Z`;
-}
-
-async function openTab({ page }, name: string) {
-  await page.getByRole('tab', { name }).click();
 }
 
 async function seedDailyReadings(
@@ -33,7 +30,7 @@ async function seedDailyReadings(
 test('tabs with demo data', async ({ openDevice }) => {
   const device = await openDevice(TEST_LOGINS.owner);
   const { page } = device;
-  await openTab(device, 'Trends');
+  await openTab(device.page, 'Trends');
   await expect(page.getByRole('img', { name: /^pH chart/ })).toBeVisible();
   await captureState(device, 'trends-week');
 
@@ -42,7 +39,7 @@ test('tabs with demo data', async ({ openDevice }) => {
   await expect(page.getByRole('img', { name: /^Saturation index chart/ })).toBeVisible();
   await captureState(device, 'trends-90-days', { isFullLength: true });
 
-  await openTab(device, 'Logbook');
+  await openTab(device.page, 'Logbook');
   await expect(page.getByText(/^Tested/)).toBeVisible();
   await captureState(device, 'logbook-month');
 
@@ -68,7 +65,7 @@ test('a year of readings, an outlier and a single point', async ({ openDevice })
     }));
   await seedDailyReadings(account, pool, addDays(TODAY, -364), 364, editReadings, 4);
   const device = await openDevice(account);
-  await openTab(device, 'Trends');
+  await openTab(device.page, 'Trends');
   await device.page.getByRole('radio', { name: 'Custom' }).click();
   await device.page.getByRole('checkbox', { name: 'Alkalinity' }).click();
   await expect(device.page.getByRole('img', { name: /^Free chlorine chart. 1,456 readings/ })).toBeVisible();
@@ -110,7 +107,7 @@ test('a month with a closure, an incident and long names', async ({ openDevice }
     buildAddition({ ...stamps, readingId: readings[8].id, addedAt: getLastMonthInstant(25, '08:00') }),
   ]);
   const device = await openDevice(account);
-  await openTab(device, 'Logbook');
+  await openTab(device.page, 'Logbook');
   await expect(device.page.getByText('No readings recorded')).toBeVisible();
   await captureState(device, 'logbook-empty-month');
 
@@ -130,29 +127,29 @@ test('a month with a closure, an incident and long names', async ({ openDevice }
 test('empty states', async ({ openDevice }) => {
   const account = await createAccount();
   const device = await openDevice(account);
-  await openTab(device, 'Trends');
+  await openTab(device.page, 'Trends');
   await expect(device.page.getByRole('heading', { name: 'No pools yet' })).toBeVisible();
   await captureState(device, 'trends-no-pools');
 
-  await openTab(device, 'Logbook');
+  await openTab(device.page, 'Logbook');
   await captureState(device, 'logbook-no-pools');
 
   await account.seedPool();
   await device.restart();
-  await openTab(device, 'Trends');
+  await openTab(device.page, 'Trends');
   await expect(device.page.getByText('No readings in this range')).toBeVisible();
   await captureState(device, 'trends-empty');
 });
 
 test('a failed read', async ({ openDevice }) => {
   const device = await openDevice(TEST_LOGINS.owner);
-  await openTab(device, 'Logbook');
+  await openTab(device.page, 'Logbook');
   await expect(device.page.getByRole('button', { name: 'Export PDF' })).toBeEnabled();
   await device.goOffline();
   await device.restart();
   await expect(device.page.getByRole('heading', { name: 'Properties' })).toBeVisible();
   await device.setSetting('storageFault', 'read');
-  await openTab(device, 'Logbook');
+  await openTab(device.page, 'Logbook');
   await expect(device.page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureState(device, 'logbook-error');
 });

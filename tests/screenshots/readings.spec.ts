@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS } from '../../src/utils/time/localTime';
+import { createOwnerWithPool } from '../e2e/support/account';
+import { fillInputs, getButton, getInput } from '../e2e/support/controls';
 import { createAccount, expect, test } from '../e2e/support/fixtures';
-import { fillInputs, getButton, getInput, openPool, openReading } from '../e2e/support/readingActions';
+import { openPool, openReading } from '../e2e/support/navigation';
 import { captureState } from './support/capture';
 
 const FULL_TEST = { fc: 2.5, ph: 7.5, cc: 0.2, tempF: 82, ta: 100, ch: 300, cya: 30, tds: 1000 };
@@ -8,15 +10,13 @@ const FULL_TEST = { fc: 2.5, ph: 7.5, cc: 0.2, tempF: 82, ta: 100, ch: 300, cya:
 const getTimeAgo = (ageMs: number) => new Date(Date.now() - ageMs).toISOString();
 
 async function createOwnerWithReadings() {
-  const owner = await createAccount({ isPro: true });
-  const pool = await owner.seedPool();
-  await owner.seedReadings(pool, [
+  const readings = [
     { ...FULL_TEST, takenAt: getTimeAgo(40 * DAY_MS), source: 'import' },
     { ...FULL_TEST, takenAt: getTimeAgo(2 * DAY_MS) },
     { fc: 3, ph: 7.4, takenAt: getTimeAgo(DAY_MS), createdAt: getTimeAgo(HOUR_MS), initials: 'RK' },
     { ...FULL_TEST, fc: 4.5, ph: 7.8, takenAt: getTimeAgo(HOUR_MS) },
-  ]);
-  return { owner, pool };
+  ];
+  return createOwnerWithPool({ isPro: true, readings });
 }
 
 test('reading entry', async ({ openDevice }) => {

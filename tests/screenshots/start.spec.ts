@@ -1,6 +1,7 @@
+import { fillInputs, getButton } from '../e2e/support/controls';
 import { createAccount, createEmail, expect, test, TEST_LOGINS } from '../e2e/support/fixtures';
-import { fillInputs, getButton } from '../e2e/support/readingActions';
-import { createTeam, openProperty, openTab, removeMember } from '../e2e/support/teamActions';
+import { openProperty, openTab } from '../e2e/support/navigation';
+import { createTeam, removeMember } from '../e2e/support/teamActions';
 import { captureState } from './support/capture';
 
 const LONG_NAME = 'The Grand Harborview Resort, Conference Center and Wellness Club of Saint-Étienne'.slice(

@@ -1,6 +1,7 @@
+import { getButton } from '../e2e/support/controls';
 import { createAccount, expect, test, TEST_LOGINS } from '../e2e/support/fixtures';
-import { getButton } from '../e2e/support/readingActions';
-import { createTeam, openProperty, openTab } from '../e2e/support/teamActions';
+import { openProperty, openTab } from '../e2e/support/navigation';
+import { createTeam } from '../e2e/support/teamActions';
 import { captureState } from './support/capture';
 
 test('members', async ({ openDevice }) => {

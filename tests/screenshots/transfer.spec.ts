@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createAccount, expect, test, TEST_LOGINS } from '../e2e/support/fixtures';
-import { chooseCsvFile, openTransfer } from '../e2e/support/transfer';
+import { chooseCsvFile, openTransfer } from '../e2e/support/transferActions';
 import { captureState } from './support/capture';
 
 const HOTEL_LOG = readFileSync('tests/fixtures/csv/hotel-log.csv');

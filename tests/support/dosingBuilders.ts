@@ -1,4 +1,5 @@
 import { PRODUCTS } from '../../src/utils/chemistry/products';
+import { createPlan } from '../../src/utils/dosing/plan/createPlan';
 import { NO_EDITS } from '../../src/utils/dosing/plan/edits';
 import { collectMeasurements } from '../../src/utils/dosing/waterEstimate';
 import { getDefaultTargets } from '../../src/utils/targets/poolDefaults';
@@ -30,6 +31,10 @@ export function buildPlanContext(values, { pool, ranges, edits, earlierReading, 
     fillWater: { ch: null, tds: null },
     ...overrides,
   };
+}
+
+export function buildPlan(values, options = {}) {
+  return createPlan(buildPlanContext(values, options));
 }
 
 /** An addition of `amountBase`, made `minutes` after `NOW`. */

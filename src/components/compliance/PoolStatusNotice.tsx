@@ -8,6 +8,7 @@ import type { Closure } from '../../utils/records/types';
 import { formatInlineDateTime } from '../../utils/time/formatTime';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { ClosePoolButton } from './ClosePoolButton';
 import { ClosureWarningNotice } from './ClosureWarningNotice';
 import { CorrectionsButton } from './CorrectionsButton';
 import { IncidentNotice } from './IncidentNotice';
@@ -58,18 +59,6 @@ export function PoolStatusNotice({
         />
       )}
     </>
-  );
-}
-
-export function ClosePoolButton({ poolId }: { poolId: string }): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <Button
-      label="Record a closure"
-      variant="dangerOutline"
-      size="small"
-      onPress={() => navigation.navigate('ClosePool', { poolId })}
-    />
   );
 }
 

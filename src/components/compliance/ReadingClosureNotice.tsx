@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { usePoolContext } from '../../hooks/usePoolContext';
 import { getReadingClosureWarnings } from '../../utils/compliance/closureWarnings';
 import type { Reading } from '../../utils/records/types';
+import { ClosePoolButton } from './ClosePoolButton';
 import { ClosureWarningNotice } from './ClosureWarningNotice';
-import { ClosePoolButton, PoolStatusNotice } from './PoolStatusNotice';
+import { PoolStatusNotice } from './PoolStatusNotice';
 
 /** Shows the closure warnings of `reading` until a later reading clears them. The latest reading shows the pool's. */
 export function ReadingClosureNotice({ reading }: { reading: Reading }): ReactElement | null {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DateTimeField } from '../../components/DateTimeField';
+import { FieldError } from '../../components/FieldError';
 import { InitialsField } from '../../components/InitialsField';
 import { AmountField } from '../../components/dosing/AmountField';
 import { ProductSelect } from '../../components/dosing/ProductSelect';
@@ -7,7 +8,6 @@ import { StrengthField } from '../../components/dosing/StrengthField';
 import { ListGroup } from '../../components/ListGroup';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
-import { FieldError } from '../../components/TextField';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { PRODUCT_IDS, PRODUCTS } from '../../utils/chemistry/products';
 import { describeEffect } from '../../utils/dosing/additionForm';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { FieldError } from '../../components/TextField';
+import { FieldError } from '../../components/FieldError';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useToast } from '../../hooks/useToast';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { WaitNotice } from '../../components/dosing/WaitNotice';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
-import { Footnote } from '../../components/Section';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { affectsPh } from '../../utils/chemistry/equilibrium';
 import { PRODUCTS } from '../../utils/chemistry/products';

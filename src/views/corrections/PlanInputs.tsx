@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Footnote } from '../../components/Section';
+import { Footnote } from '../../components/Footnote';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { affectsPh } from '../../utils/chemistry/equilibrium';
 import { describeAssumptions, describeCarriedValues } from '../../utils/dosing/describeInputs';

@@ -4,10 +4,10 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRetestReminder } from '../../hooks/useRetestReminder';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { FieldError } from '../../components/TextField';
 import { formatEpochTime } from '../../utils/time/formatTime';
 
 /** Sets or cancels the reminder for `retestAtMs`. With nothing left to mix, it opens a new reading. */

@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { HeroProgress } from '../../components/transfer/HeroProgress';
 import { TransferHero } from '../../components/transfer/TransferHero';
 import { hasOpenQuestion, type ImportPreview } from '../../utils/csv/previewImport';
-import { formatCount } from '../../utils/text';
 import { formatSpan } from '../../utils/time/daySpan';
+import { SkippedBadges } from './SkippedBadges';
 
 interface PreviewHeroProps {
   poolName: string;
@@ -41,22 +39,6 @@ export function PreviewHero({ poolName, rowCount, preview, progress }: PreviewHe
     >
       <SkippedBadges preview={preview} />
     </TransferHero>
-  );
-}
-
-export function SkippedBadges({ preview }: { preview: ImportPreview }): ReactElement {
-  const { presentCount, deletedCount, rowErrors } = preview;
-  const formatLabel = (count: number, label: string): string => formatCount(count, label, label);
-  return (
-    <>
-      <Badge tone="onHero" icon={Check} label={formatLabel(presentCount - deletedCount, 'already present')} />
-      {deletedCount > 0 && <Badge tone="onHero" label={formatLabel(deletedCount, 'deleted earlier')} />}
-      <Badge
-        tone="onHero"
-        icon={rowErrors.length > 0 ? TriangleAlert : Check}
-        label={formatLabel(rowErrors.length, 'invalid')}
-      />
-    </>
   );
 }
 

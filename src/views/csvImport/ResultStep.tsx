@@ -12,7 +12,7 @@ import { formatCount } from '../../utils/text';
 import { formatSpan } from '../../utils/time/daySpan';
 import type { RootScreenProps } from '../navigation/routes';
 import { InvalidRows } from './InvalidRows';
-import { SkippedBadges } from './PreviewHero';
+import { SkippedBadges } from './SkippedBadges';
 import type { ImportRun } from './useImportRun';
 
 interface ResultStepProps {

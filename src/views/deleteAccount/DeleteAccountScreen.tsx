@@ -2,12 +2,11 @@ import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { CODE_LENGTH, CodeField } from '../../components/CodeField';
-import { ErrorState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { PendingRequestState } from '../../components/PendingRequestState';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Screen } from '../../components/Screen';
-import { Footnote } from '../../components/Section';
-import { Skeleton } from '../../components/Skeleton';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -61,12 +60,12 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       }
     >
       <OfflineNotice action="delete your account" />
-      {!summary && isOnline && error === null && <Skeleton cardCount={2} />}
-      {!summary && isOnline && error !== null && (
-        <ErrorState
-          title="Your account couldn’t be loaded"
-          message={describeApiError(error)}
+      {!summary && (
+        <PendingRequestState
+          error={error}
+          errorTitle="Your account couldn’t be loaded"
           onRetry={reload}
+          cardCount={2}
         />
       )}
       {summary && <DeletionConsequences summary={summary} email={email} />}

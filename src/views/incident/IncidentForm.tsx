@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PoolEventFields } from '../../components/compliance/PoolEventFields';
+import { FieldError } from '../../components/FieldError';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { OptionCard } from '../../components/OptionCard';
@@ -7,7 +8,6 @@ import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
-import { FieldError } from '../../components/TextField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { usePoolEventStamp } from '../../hooks/usePoolEventStamp';

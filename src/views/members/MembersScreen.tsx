@@ -3,13 +3,13 @@ import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactElement, useCallback } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
-import { ErrorState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { PendingRequestState } from '../../components/PendingRequestState';
 import { RoleRequiredScreen } from '../../components/RoleRequiredScreen';
 import { Screen } from '../../components/Screen';
-import { Footnote, Section } from '../../components/Section';
-import { Skeleton } from '../../components/Skeleton';
+import { Section } from '../../components/Section';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -19,7 +19,6 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import { fetchMembers } from '../../store/members/thunks';
 import { selectEffectiveRole, selectProperty } from '../../store/records/selectors';
 import { selectSyncStatus } from '../../store/sync/selectors';
-import { describeApiError } from '../../utils/api/errors';
 import type { Member } from '../../utils/api/types';
 import { hasLargerPlan } from '../../utils/billing/plans';
 import type { Property } from '../../utils/records/types';
@@ -80,9 +79,13 @@ function MemberListScreen({ property: { id: propertyId, name } }: { property: Pr
       }
     >
       <OfflineNotice action="see and manage members" />
-      {list === null && isOnline && error === null && <Skeleton cardHeight={76} />}
-      {list === null && isOnline && error !== null && (
-        <ErrorState title="Members couldn’t be loaded" message={describeApiError(error)} onRetry={reload} />
+      {list === null && (
+        <PendingRequestState
+          error={error}
+          errorTitle="Members couldn’t be loaded"
+          onRetry={reload}
+          cardHeight={76}
+        />
       )}
       {list && <SeatMeter seatLimit={list.seatLimit} usedSeatCount={list.usedSeatCount} />}
       {SECTIONS.map(({ title, status }) => {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
-import { Footnote, Section } from '../../components/Section';
+import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRecordForm } from '../../hooks/useRecordForm';

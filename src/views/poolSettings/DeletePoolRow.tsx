@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { FieldError } from '../../components/FieldError';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { FieldError } from '../../components/TextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useToast } from '../../hooks/useToast';

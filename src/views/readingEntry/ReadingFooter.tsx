@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Row } from '../../components/Stack';
-import { FieldError } from '../../components/TextField';
 import { SPACING } from '../../components/theme/tokens';
 import type { RecordForm } from '../../hooks/useRecordForm';
 import { RecordUnavailableError } from '../../store/records/ChangeSet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { type LoadedReading, ReadingGate } from '../../components/readings/ReadingGate';
 import { Screen } from '../../components/Screen';
-import { Footnote } from '../../components/Section';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { getHistoryEvents } from '../../utils/readings/readingHistory';
 import { getTimeAheadMs, isEnteredLate } from '../../utils/readings/readingTime';

@@ -1,10 +1,11 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Footnote } from '../../components/Footnote';
 import { ListGroupItem } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Footnote, Section } from '../../components/Section';
+import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
 import { SPACING } from '../../components/theme/tokens';
 import { VirtualList } from '../../components/VirtualList';

@@ -7,11 +7,11 @@ import { ClosureWarningNotice } from '../../components/compliance/ClosureWarning
 import { CorrectionsButton } from '../../components/compliance/CorrectionsButton';
 import { PoolEventFields } from '../../components/compliance/PoolEventFields';
 import { PoolStatusNotice } from '../../components/compliance/PoolStatusNotice';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
 import { Screen } from '../../components/Screen';
-import { Footnote } from '../../components/Section';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { PoolContext } from '../../hooks/usePoolContext';
 import { usePoolEventStamp } from '../../hooks/usePoolEventStamp';

@@ -105,3 +105,11 @@ export async function createAccount({ email = createEmail(), isPro = false } = {
   }
   return account;
 }
+
+/** Returns a new account that owns one pool with `readings`. */
+export async function createOwnerWithPool({ isPro = false, pool: poolOverrides = {}, readings = [] } = {}) {
+  const owner = await createAccount({ isPro });
+  const pool = await owner.seedPool(poolOverrides);
+  await owner.seedReadings(pool, readings);
+  return { owner, pool };
+}

@@ -1,9 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { fillInputs, getButton, openPool, openReading } from './readingActions';
-
-export function openCalculator(page: Page) {
-  return page.getByRole('tab', { name: 'Calculator' }).click();
-}
+import { fillInputs, getButton } from './controls';
+import { openPool, openReading } from './navigation';
 
 /** Goes from Properties to the plan of the newest reading. `onSafetyNotes` runs while the notes are open. */
 export async function openCorrections(page: Page, onSafetyNotes?: () => Promise<void>) {

@@ -1,20 +1,9 @@
-import type { Page } from '@playwright/test';
-import { createAccount } from './account';
-import { getButton } from './readingActions';
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
-export function openProperty(page: Page, name = 'Harbor Hotel') {
-  return getButton(page, new RegExp(`^${name}`)).click();
-}
+import { createAccount, createOwnerWithPool } from './account';
 
 /** Returns a Pro owner with a pool, and a member of its property. */
 export async function createTeam(role: 'editor' | 'viewer') {
-  const owner = await createAccount({ isPro: true });
+  const { owner, pool } = await createOwnerWithPool({ isPro: true });
   const member = await createAccount();
-  const pool = await owner.seedPool();
   await owner.addMember(pool.propertyId, member, role);
   return { owner, member, pool };
 }

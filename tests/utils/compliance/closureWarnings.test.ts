@@ -1,6 +1,6 @@
 import { getClosureWarnings, getReadingClosureWarnings } from '../../../src/utils/compliance/closureWarnings';
 import { buildPool, buildReading } from '../../support/builders';
-import { buildSummaryOfReading } from './summaryBuilder';
+import { buildSummaryOfReading } from '../../support/complianceBuilders';
 
 function getCauses(values, pool = buildPool()) {
   return getClosureWarnings(pool, buildSummaryOfReading(values), 'us').map((warning) => warning.cause);

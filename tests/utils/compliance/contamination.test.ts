@@ -15,7 +15,7 @@ import {
   NOW,
   NOW_MS,
 } from '../../support/builders';
-import { buildSummaryOfReading } from './summaryBuilder';
+import { buildSummaryOfReading } from '../../support/complianceBuilders';
 
 const MINUTE_MS = 60_000;
 const STABILIZED_DIARRHEA = { kind: 'diarrhea', hasStabilizer: true, holdPpm: 20 } as const;

@@ -1,6 +1,6 @@
 import { buildTestQueue } from '../../../src/utils/compliance/testQueue';
 import { buildPool, NOW_MS } from '../../support/builders';
-import { buildSummaryOfReading } from './summaryBuilder';
+import { buildSummaryOfReading } from '../../support/complianceBuilders';
 
 const clock = { nowMs: NOW_MS, zone: { getUtcOffsetMinutes: () => 0 } };
 

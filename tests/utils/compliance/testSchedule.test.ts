@@ -2,7 +2,7 @@ import { buildReminders } from '../../../src/utils/compliance/reminders';
 import { getTestStatus } from '../../../src/utils/compliance/testSchedule';
 import { getEpochMs } from '../../../src/utils/time/localTime';
 import { buildClosure, buildIncident, buildPool, NOW, NOW_MS, POOL_ID } from '../../support/builders';
-import { buildSummaryOfReading } from './summaryBuilder';
+import { buildSummaryOfReading } from '../../support/complianceBuilders';
 
 const clock = { nowMs: NOW_MS, zone: { getUtcOffsetMinutes: () => 0 } };
 const pool = buildPool({ testTimes: ['08:00', '16:00'], createdAt: '2027-01-01T00:00:00.000Z' });

@@ -1,12 +1,9 @@
 import { formatProductAmount } from '../../../src/utils/dosing/describeDose';
-import { createPlan } from '../../../src/utils/dosing/plan/createPlan';
 import { requiresConfirmation } from '../../../src/utils/dosing/plan/describeStep';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time/localTime';
 import { NOW_MS } from '../../support/builders';
-import { buildPlanContext, listStepProducts } from '../../support/dosingBuilders';
+import { buildPlan, listStepProducts } from '../../support/dosingBuilders';
 import publishedCases from '../../fixtures/chemistry/published-cases.json';
-
-const buildPlan = (values, options?) => createPlan(buildPlanContext(values, options));
 
 it('has no step for a value inside its range but off the ideal', () => {
   expect(buildPlan({ fc: 2, ph: 7.8, ta: 80, ch: 399 })).toMatchObject({

@@ -5,6 +5,7 @@ import { NO_EDITS, reducePlanEdits } from '../../../src/utils/dosing/plan/edits'
 import { DAY_MS, HOUR_MS } from '../../../src/utils/time/localTime';
 import { NOW_MS } from '../../support/builders';
 import {
+  buildPlan,
   buildPlanContext,
   buildProductAddition,
   formatMinutesFromNow,
@@ -12,8 +13,6 @@ import {
 } from '../../support/dosingBuilders';
 
 const MINUTES_PER_DAY = 24 * 60;
-
-const buildPlan = (values, options?) => createPlan(buildPlanContext(values, options));
 
 describe('earlier additions', () => {
   it('makes chlorine wait for logged acid', () => {

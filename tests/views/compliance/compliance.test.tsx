@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { closePool, reopenPool, reportIncident } from '../../../src/store/compliance/thunks';
 import { saveIncident } from '../../../src/store/records/eventThunks';
 import { selectPool, selectPoolSummary } from '../../../src/store/records/selectors';
@@ -7,19 +7,19 @@ import { getReadingLocator } from '../../../src/utils/readings/readingLocator';
 import { NOW } from '../../support/builders';
 import { addMemberDevice, createStoreWithPool } from '../../support/createSignedInStore';
 import { formatMinutesFromNow } from '../../support/dosingBuilders';
+import { pressControl } from '../../support/formActions';
 import { renderScreen } from '../../support/renderApp';
 import { readAllRecords } from '../../support/storeActions';
 
 const buildStamp = ({ pool }) => ({ poolId: pool.id, at: NOW, utcOffsetMinutes: 0, initials: 'JM' });
 const getSummary = ({ store, pool }) => selectPoolSummary(store.getState(), pool.id);
 const getPool = ({ store, pool }) => selectPool(store.getState(), pool.id);
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 it('asks for the reason of a closure', async () => {
   const device = await createStoreWithPool();
   await renderScreen(device, 'ClosePool', { poolId: device.pool.id });
 
-  await pressButton('Close pool');
+  await pressControl('Close pool');
 
   expect(await screen.findByText('Say why it is closed')).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ it('asks what happened before it records a contamination', async () => {
   const device = await createStoreWithPool();
   await renderScreen(device, 'Incident', { poolId: device.pool.id });
 
-  await pressButton('Close pool and respond');
+  await pressControl('Close pool and respond');
 
   expect(await screen.findByText('Choose what happened')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ describe('during a contamination', () => {
   it('restarts an interrupted hold, although chlorine is back up and its time has passed', async () => {
     const device = await openInterruptedHold();
 
-    await pressButton('Start the hold again');
+    await pressControl('Start the hold again');
 
     await waitFor(() => expect(getSummary(device).activeIncident.holdStartedAt).toBe(NOW));
   });
@@ -97,8 +97,8 @@ describe('during a contamination', () => {
   it('does not record an interrupted hold as served when the response is ended', async () => {
     const device = await openInterruptedHold();
 
-    await pressButton('End without a complete hold');
-    await pressButton('End the response');
+    await pressControl('End without a complete hold');
+    await pressControl('End the response');
 
     await waitFor(() => expect(getSummary(device).activeIncident).toBeNull());
     expect((await readAllRecords(device, device.pool.id)).incidents).toMatchObject([{ holdStartedAt: null }]);
@@ -132,7 +132,7 @@ it('leads from a closure warning to the chlorine dose, also after a later readin
   ];
   await renderScreen(await createStoreWithPool({ readings }), 'Tabs', { screen: 'Properties' });
 
-  await pressButton('Correct the water');
+  await pressControl('Correct the water');
 
   expect(await screen.findByText('Bring chlorine to 1.0 ppm')).toBeOnTheScreen();
 });
@@ -142,7 +142,7 @@ it('saves a closure limit typed in °C', async () => {
   await renderScreen(device, 'ClosureLimits', { poolId: device.pool.id });
   fireEvent.changeText(screen.getByLabelText('Temperature: Maximum'), '38');
 
-  await pressButton('Save limits');
+  await pressControl('Save limits');
 
   await waitFor(() => expect(getPool(device).closureLimits.tempFMax).toBe(100.4));
 });
@@ -159,10 +159,10 @@ it('refuses a minimum above its maximum', async () => {
 it('saves an added test time in order', async () => {
   const device = await createStoreWithPool({ pool: { testTimes: ['16:00'] } });
   await renderScreen(device, 'TestSchedule', { poolId: device.pool.id });
-  await pressButton('Add a time');
+  await pressControl('Add a time');
   fireEvent(screen.getByLabelText('Date picker'), 'confirm', Date.parse('2027-03-14T07:30:00Z'));
 
-  await pressButton('Save schedule');
+  await pressControl('Save schedule');
 
   await waitFor(() => expect(getPool(device).testTimes).toEqual(['07:30', '16:00']));
 });

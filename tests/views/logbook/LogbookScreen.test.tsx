@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { savePool } from '../../../src/store/records/poolThunks';
 import { saveProperty } from '../../../src/store/records/propertyThunks';
 import { saveReading } from '../../../src/store/records/readingThunks';
@@ -11,6 +11,7 @@ import {
   restartApp,
   signIn,
 } from '../../support/createSignedInStore';
+import { pressControl } from '../../support/formActions';
 import { buildDailyReadings, getMarchInstant } from '../../support/logbookBuilders';
 import { renderScreen } from '../../support/renderApp';
 import { selectOption } from '../../support/selectOption';
@@ -26,10 +27,6 @@ async function openLogbook(options = {}) {
   return { ...device, navigation };
 }
 
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 describe('table', () => {
   it('shows the tested days and a day without a test', async () => {
     await openLogbook();
@@ -41,7 +38,7 @@ describe('table', () => {
   it('leads from an empty month to the last one with readings', async () => {
     await openLogbook({ readings: [{ takenAt: '2025-07-31T12:00:00.000Z', ph: 7.4 }] });
 
-    await pressButton('Show July 2025');
+    await pressControl('Show July 2025');
 
     expect(await screen.findByText('Tested 1 of 1 day')).toBeOnTheScreen();
   });
@@ -49,7 +46,7 @@ describe('table', () => {
   it('opens the reading of a row', async () => {
     const { navigation, readings } = await openLogbook();
 
-    await pressButton('Sun 14, 9:40 AM, Free chlorine 1.0 low, pH 7.5, by JM');
+    await pressControl('Sun 14, 9:40 AM, Free chlorine 1.0 low, pH 7.5, by JM');
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'ReadingDetail',
@@ -101,7 +98,7 @@ describe('table', () => {
     await openLogbook();
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
 
-    await pressButton('Previous month');
+    await pressControl('Previous month');
 
     expect(await screen.findByText('No readings recorded')).toBeOnTheScreen();
   });
@@ -113,7 +110,7 @@ describe('table', () => {
     await screen.findByText('Couldn’t open these readings');
     device.platform.disk.repair();
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Tested 2 of 3 days so far')).toBeOnTheScreen();
   });
@@ -163,7 +160,7 @@ describe('export', () => {
     await renderScreen(device, 'LogbookPreview', { propertyId: device.property.id, month: MONTH });
     const { html } = (await screen.findByLabelText('Logbook for March 2027')).props;
 
-    await pressButton('Export PDF');
+    await pressControl('Export PDF');
 
     await waitFor(() =>
       expect(sharing.sharedFiles).toMatchObject([{ fileName: 'Harbor Hotel 2027-03.pdf' }]),
@@ -175,7 +172,7 @@ describe('export', () => {
   it('opens the upgrade offer without Pro, and renders nothing', async () => {
     const { navigation, platform } = await openLogbook();
 
-    await pressButton('Export PDF');
+    await pressControl('Export PDF');
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Upgrade', params: { reason: 'pdf' } });
     expect(platform.pdfExporter.requests).toEqual([]);
@@ -202,7 +199,7 @@ describe('export', () => {
     const { platform } = await openLogbook({ isPro: true });
     jest.spyOn(platform.pdfExporter, 'renderPdf').mockRejectedValue(new Error('ENOSPC'));
 
-    await pressButton('Export PDF');
+    await pressControl('Export PDF');
 
     expect(await screen.findByText(/^Couldn’t export the PDF/)).toBeOnTheScreen();
   });
@@ -211,7 +208,7 @@ describe('export', () => {
     const { platform } = await openLogbook({ isPro: true });
     platform.sharing.result = 'cancelled';
 
-    await pressButton('Export PDF');
+    await pressControl('Export PDF');
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Export PDF' })).not.toBeBusy());
     expect(platform.sharing.sharedFiles).toHaveLength(1);

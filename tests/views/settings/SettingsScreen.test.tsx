@@ -26,12 +26,13 @@ async function createDeviceWithRejectedReading() {
 }
 
 const renderSettings = (device) => renderScreen(device, 'Tabs', { screen: 'Settings' });
-const pressButton = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const pressLastButton = async (name) =>
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 it('sends pending changes on "Sync now"', async () => {
   await renderSettings(await createDeviceWithPendingReading());
 
-  await pressButton('Sync now');
+  await pressLastButton('Sync now');
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
@@ -39,7 +40,7 @@ it('sends pending changes on "Sync now"', async () => {
 it('warns before signing out with a pending change', async () => {
   await renderSettings(await createDeviceWithPendingReading());
 
-  await pressButton('Sign out');
+  await pressLastButton('Sign out');
 
   expect(await screen.findByText('Sign out with 1 pending change?')).toBeOnTheScreen();
 });
@@ -52,7 +53,7 @@ it.each([
   await renderSettings(device);
   fireEvent.press(screen.getByRole('radio', { name: /^Metric/ }));
 
-  await pressButton(answer);
+  await pressLastButton(answer);
   await act(() => device.store.dispatch(runSync()));
 
   await waitFor(() =>
@@ -63,17 +64,17 @@ it.each([
 it('lists a rejected reading with the value that was typed', async () => {
   await renderSettings(await createDeviceWithRejectedReading());
 
-  await pressButton('1 change couldn’t be synced');
+  await pressLastButton('1 change couldn’t be synced');
 
   expect(await screen.findByText('7.3')).toBeOnTheScreen();
 });
 
 it('removes a rejected change once its dismissal is confirmed', async () => {
   await renderScreen(await createDeviceWithRejectedReading(), 'RejectedChanges');
-  await pressButton('Dismiss');
+  await pressLastButton('Dismiss');
   await screen.findByText('Dismiss this change?');
 
-  await pressButton('Dismiss');
+  await pressLastButton('Dismiss');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import type { Device } from './device';
+import { openTab } from './navigation';
 
 /** Opens Import and export from a tab, and presses `buttonName` there if it is given. */
 export async function openTransfer({ page }: Device, buttonName?: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Import and export' }).click();
   if (buttonName) {
     await page.getByRole('button', { name: buttonName }).click();

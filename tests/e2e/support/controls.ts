@@ -14,16 +14,3 @@ export async function fillInputs(page: Page, texts: Record<string, string>) {
     await getInput(page, name).fill(text);
   }
 }
-
-/** Goes from Properties to the screen of a pool. */
-export async function openPool(page: Page, propertyName = 'Harbor Hotel', poolName = 'Main pool') {
-  await getButton(page, new RegExp(`^${propertyName}`)).click();
-  await getButton(page, new RegExp(`^${poolName}`)).click();
-}
-
-/** Opens the newest reading with `initials` from the screen of its pool. */
-export async function openReading(page: Page, initials = 'JM') {
-  await getButton(page, new RegExp(`M · ${initials}`))
-    .first()
-    .click();
-}

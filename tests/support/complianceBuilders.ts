@@ -1,5 +1,5 @@
-import { PARAMETER_IDS } from '../../../src/utils/records/parameters';
-import { buildPoolSummary, buildReading } from '../../support/builders';
+import { PARAMETER_IDS } from '../../src/utils/records/parameters';
+import { buildPoolSummary, buildReading } from './builders';
 
 /** Returns the summary of a pool whose only reading has `values`. */
 export function buildSummaryOfReading(values, overrides = {}) {
