@@ -3,6 +3,9 @@ import { Modal } from 'react-native';
 import AnimatedModal from 'react-native-modal';
 import { ActionSheet } from '../../src/components/ActionSheet';
 
+// The opening animation would otherwise update the sheet after the test has ended.
+jest.useFakeTimers();
+
 it('runs an action only after iOS has dismissed the sheet', () => {
   const onPress = jest.fn();
   render(

@@ -3,6 +3,9 @@ import { Keyboard, ScrollView, TextInput } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { Sheet } from '../../src/components/Sheet';
 
+// The opening animation would otherwise update the sheet after a test has ended.
+jest.useFakeTimers();
+
 function renderSheet() {
   render(
     <Sheet title="Volume" isVisible onClose={() => {}}>

@@ -27,12 +27,12 @@ export function describeRoleContract(getServer: () => ContractServer): void {
     expect(results.map(({ reason }) => reason)).toEqual([null, 'owner_only', 'owner_only']);
   });
 
-  it('refuses a stranger', async () => {
+  it('refuses a non-member', async () => {
     const { property } = await createProperty(getServer());
-    const stranger = createCaller(getServer(), await createSession(getServer(), createEmail()), property.id);
+    const nonMember = createCaller(getServer(), await createSession(getServer(), createEmail()), property.id);
 
-    await expect(stranger.pull()).rejects.toMatchObject(FORBIDDEN);
-    await expect(stranger.push(buildChange('property', property))).rejects.toMatchObject(FORBIDDEN);
+    await expect(nonMember.pull()).rejects.toMatchObject(FORBIDDEN);
+    await expect(nonMember.push(buildChange('property', property))).rejects.toMatchObject(FORBIDDEN);
   });
 
   it('rejects the id of another property’s record without its contents', async () => {

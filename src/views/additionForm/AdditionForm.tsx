@@ -13,7 +13,8 @@ import { PRODUCT_IDS, PRODUCTS } from '../../utils/chemistry/products';
 import { describeEffect } from '../../utils/dosing/additionForm';
 import { formatNameAndVolume } from '../../utils/pools/poolLabels';
 import { DeleteAdditionButton } from './DeleteAdditionButton';
-import { type AdditionFormSubject, useAdditionForm } from './useAdditionForm';
+import { useAdditionForm } from './useAdditionForm';
+import type { AdditionFormSubject } from './useSaveAddition';
 
 export function AdditionForm({ title, ...subject }: AdditionFormSubject & { title: string }): ReactElement {
   const { poolContext, addition } = subject;

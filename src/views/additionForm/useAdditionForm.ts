@@ -1,33 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCorrectedClock } from '../../hooks/useCorrectedClock';
-import { usePlatform } from '../../hooks/usePlatform';
-import type { PoolContext } from '../../hooks/usePoolContext';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useToast } from '../../hooks/useToast';
 import { selectInitials, selectProductStrengths } from '../../store/preferences/selectors';
-import { productStrengthChanged } from '../../store/preferences/slice';
-import { saveAddition } from '../../store/records/eventThunks';
 import {
-  type AdditionFormValues,
   describeOversizedAddition,
   getAdditionFormValues,
-  getAdditionFields,
-  type ParsedAdditionForm,
   parseAdditionForm,
+  type AdditionFormValues,
+  type ParsedAdditionForm,
 } from '../../utils/dosing/additionForm';
 import { EMPTY_AMOUNT_INPUT, formatStrengthInput } from '../../utils/dosing/amountInput';
 import { getInitialProduct, getStrength } from '../../utils/dosing/purposes';
-import type { Addition, ProductId, Reading } from '../../utils/records/types';
-
-export interface AdditionFormSubject {
-  poolContext: PoolContext;
-  reading: Reading;
-  /** Absent for a new addition. */
-  addition?: Addition;
-}
+import type { ProductId } from '../../utils/records/types';
+import { useSaveAddition, type AdditionFormSubject } from './useSaveAddition';
 
 interface AdditionFormState extends ParsedAdditionForm {
   values: AdditionFormValues;
@@ -39,17 +28,14 @@ interface AdditionFormState extends ParsedAdditionForm {
   submit: () => void;
 }
 
-export function useAdditionForm({
-  poolContext: { pool, units },
-  reading,
-  addition,
-}: AdditionFormSubject): AdditionFormState {
-  const dispatch = useAppDispatch();
+export function useAdditionForm(subject: AdditionFormSubject): AdditionFormState {
+  const { reading, addition } = subject;
+  const { pool, units } = subject.poolContext;
+  const saveDose = useSaveAddition(subject);
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const getNow = useCorrectedClock();
-  const { clock } = usePlatform();
   const initials = useAppSelector(selectInitials);
   const strengths = useAppSelector((state) => selectProductStrengths(state, pool.id));
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -83,20 +69,7 @@ export function useAdditionForm({
     if (!dose) {
       throw new Error('The addition form was submitted without a valid amount and strength.');
     }
-    const at = values.addedAtMs ?? getNow().at;
-    const isTimeKept = addition && at === Date.parse(addition.addedAt);
-    const utcOffsetMinutes = isTimeKept ? addition.utcOffsetMinutes : clock.getUtcOffsetMinutes(at);
-    const fields = getAdditionFields(dose, { at, utcOffsetMinutes }, values.initials);
-    await dispatch(saveAddition({ ...fields, id: addition?.id, poolId: pool.id, readingId: reading.id }));
-    if (!addition && dose.strengthPercent !== null) {
-      dispatch(
-        productStrengthChanged({
-          poolId: pool.id,
-          productId: dose.productId,
-          strengthPercent: dose.strengthPercent,
-        }),
-      );
-    }
+    await saveDose(dose, values);
   }
 
   async function confirmAndSubmit(): Promise<void> {

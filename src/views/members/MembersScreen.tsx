@@ -4,18 +4,15 @@ import { type ReactElement, useCallback } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
-import { ListGroup } from '../../components/ListGroup';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { PendingRequestState } from '../../components/PendingRequestState';
 import { RoleRequiredScreen } from '../../components/RoleRequiredScreen';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequest } from '../../hooks/useRequest';
 import { useSheetState } from '../../hooks/useSheetState';
-import { useTimeContext } from '../../hooks/useTimeContext';
 import { fetchMembers } from '../../store/members/thunks';
 import { selectEffectiveRole, selectProperty } from '../../store/records/selectors';
 import { selectSyncStatus } from '../../store/sync/selectors';
@@ -23,14 +20,9 @@ import type { Member } from '../../utils/api/types';
 import { hasLargerPlan } from '../../utils/billing/plans';
 import type { Property } from '../../utils/records/types';
 import type { RootScreenProps } from '../navigation/routes';
-import { MemberRow } from './MemberRow';
+import { MemberSections } from './MemberSections';
 import { SeatMeter } from './SeatMeter';
 import { useMemberActions } from './useMemberActions';
-
-const SECTIONS = [
-  { title: 'Team', status: 'active' },
-  { title: 'Pending invites', status: 'pending' },
-];
 
 export function MembersScreen({ route }: RootScreenProps<'Members'>): ReactElement {
   const { propertyId } = route.params;
@@ -51,7 +43,6 @@ function MemberListScreen({ property: { id: propertyId, name } }: { property: Pr
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { now } = useTimeContext();
   const lastSyncedAt = useAppSelector((state) => selectSyncStatus(state).lastSyncedAt);
   const load = useCallback(() => dispatch(fetchMembers(propertyId)), [dispatch, propertyId]);
   // A sync follows every change of the team, and a return to this screen follows an invite.
@@ -88,25 +79,7 @@ function MemberListScreen({ property: { id: propertyId, name } }: { property: Pr
         />
       )}
       {list && <SeatMeter seatLimit={list.seatLimit} usedSeatCount={list.usedSeatCount} />}
-      {SECTIONS.map(({ title, status }) => {
-        const members = list?.members.filter((member) => member.status === status) ?? [];
-        return (
-          members.length > 0 && (
-            <Section key={title} title={title}>
-              <ListGroup>
-                {members.map((member) => (
-                  <MemberRow
-                    key={member.id}
-                    member={member}
-                    nowMs={now.at}
-                    onPress={isOnline && member.role !== 'owner' ? () => actionSheet.open(member) : undefined}
-                  />
-                ))}
-              </ListGroup>
-            </Section>
-          )
-        );
-      })}
+      {list && <MemberSections members={list.members} onOpen={isOnline ? actionSheet.open : undefined} />}
       {list && (
         <Footnote>
           Editors log readings and add chemicals. Read-only members see readings, trends and logbooks.

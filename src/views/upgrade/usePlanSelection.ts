@@ -8,7 +8,7 @@ import { selectEntitlement } from '../../store/session/selectors';
 import { findPlan, getActiveEntitlement } from '../../utils/billing/plans';
 import type { BillingStore, Offer } from '../../utils/platform/ports';
 
-interface PlanSelection {
+export interface PlanSelection {
   /** Null while loading. Empty when the store did not answer. */
   offers: Offer[] | null;
   reloadOffers: () => void;
