@@ -1,15 +1,30 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { closeExpiredAccount } from '../store/session/accountThunks';
+import { unsavedFormClosed, unsavedFormOpened } from '../store/session/slice';
+import { useAppDispatch } from './useAppStore';
 import { useConfirm } from './useConfirm';
 
 /**
- * Asks before the screen is left while `hasUnsavedChanges` is true.
- * Returns `allowLeaving`: call it after a save, before navigating away.
+ * While `hasUnsavedChanges` is true, asks before the screen is left, and keeps an expired session from
+ * closing it. Returns `allowLeaving`: call it after a save, before navigating away.
  */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const dispatch = useAppDispatch();
   const isLeavingAllowed = useRef(false);
+
+  useEffect(() => {
+    if (!hasUnsavedChanges) {
+      return undefined;
+    }
+    dispatch(unsavedFormOpened());
+    return () => {
+      dispatch(unsavedFormClosed());
+      void dispatch(closeExpiredAccount());
+    };
+  }, [dispatch, hasUnsavedChanges]);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) {

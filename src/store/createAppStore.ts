@@ -7,7 +7,7 @@ import type { Platform } from '../utils/platform/ports';
 import { storageUpdated } from './actions';
 import { createPreferencesPersistence } from './preferences/persistence';
 import { createRootReducer } from './rootReducer';
-import { closeAccount } from './session/accountThunks';
+import { closeExpiredAccount } from './session/accountThunks';
 import { ActiveDatabase } from './storage/ActiveDatabase';
 import { syncAccount } from './sync/syncAccount';
 import { SyncScheduler } from './sync/SyncScheduler';
@@ -38,7 +38,7 @@ export function createAppStore(platform: Platform): AppStore {
   const preferences = createPreferencesPersistence(platform);
   const services: Services = {
     platform,
-    ...createApiServices(platform, () => store.dispatch(closeAccount())),
+    ...createApiServices(platform, () => store.dispatch(closeExpiredAccount())),
     activeDatabase: new ActiveDatabase(platform.keyValueStorage, (update) => {
       store.dispatch(storageUpdated(update));
     }),

@@ -19,6 +19,16 @@ export function closeAccount(): AppThunk<Promise<void>> {
   };
 }
 
+/** Closes an account whose session the server has ended, once no form holds unsaved values. */
+export function closeExpiredAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { sessionStorage }) => {
+    const { phase, unsavedFormCount } = getState().session;
+    if (phase === 'ready' && unsavedFormCount === 0 && sessionStorage.current?.tokens === null) {
+      await dispatch(closeAccount());
+    }
+  };
+}
+
 /** Reads the stored session and its account's data, and moves to the phase that follows from them. */
 export function openStoredAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { activeDatabase, sessionStorage, syncScheduler, loadPreferences }) => {

@@ -14,6 +14,7 @@ export interface SessionState {
   entitlementVerifiedAtMs: number;
   expiredEmail: string | null;
   serverConfig: ServerConfig | null;
+  unsavedFormCount: number;
 }
 
 const initialState: SessionState = {
@@ -24,6 +25,7 @@ const initialState: SessionState = {
   entitlementVerifiedAtMs: 0,
   expiredEmail: null,
   serverConfig: null,
+  unsavedFormCount: 0,
 };
 
 /** Every sync delivers the profile again. Keeping equal objects spares their subscribers a render. */
@@ -50,6 +52,12 @@ const slice = createSlice({
     serverConfigLoaded(state, action: PayloadAction<ServerConfig>) {
       state.serverConfig = action.payload;
     },
+    unsavedFormOpened(state) {
+      state.unsavedFormCount += 1;
+    },
+    unsavedFormClosed(state) {
+      state.unsavedFormCount -= 1;
+    },
     profileUpdated(state, action: PayloadAction<Profile>) {
       applyProfile(state, action.payload);
     },
@@ -61,14 +69,22 @@ const slice = createSlice({
         state.phase = 'ready';
         state.expiredEmail = null;
       })
-      .addCase(accountClosed, ({ hasStarted, serverConfig }, action) => ({
+      .addCase(accountClosed, ({ hasStarted, serverConfig, unsavedFormCount }, action) => ({
         ...initialState,
         hasStarted,
         serverConfig,
+        unsavedFormCount,
         phase: 'signedOut' as const,
         expiredEmail: action.payload.expiredEmail,
       })),
 });
 
 export const sessionReducer = slice.reducer;
-export const { appStarted, storageFailed, serverConfigLoaded, profileUpdated } = slice.actions;
+export const {
+  appStarted,
+  storageFailed,
+  serverConfigLoaded,
+  profileUpdated,
+  unsavedFormOpened,
+  unsavedFormClosed,
+} = slice.actions;
