@@ -30,7 +30,13 @@ export function Chip({ label, isSelected, onPress, role = 'radio', isDisabled }:
       {isSelected && role === 'checkbox' && (
         <Icon source={Check} size={16} color="onPrimary" strokeWidth={2.5} />
       )}
-      <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        color={isSelected ? 'onPrimary' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

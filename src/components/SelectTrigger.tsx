@@ -22,12 +22,12 @@ export function SelectTrigger({ variant, label, valueLabel }: SelectTriggerProps
   if (variant === 'row') {
     return (
       <Row style={styles.row}>
-        <Text color="textMuted" style={styles.rowLabel}>
-          {label}
-        </Text>
-        <Text variant="bodyStrong" align="right" style={styles.rowValue}>
-          {valueLabel}
-        </Text>
+        <Row gap="xs" justify="space-between" wrap fill>
+          <Text color="textMuted">{label}</Text>
+          <Text variant="bodyStrong" style={styles.value}>
+            {valueLabel}
+          </Text>
+        </Row>
         <Icon source={ChevronsUpDown} size={16} color="textMuted" />
       </Row>
     );
@@ -40,6 +40,7 @@ export function SelectTrigger({ variant, label, valueLabel }: SelectTriggerProps
         variant={isPill ? 'label' : 'bodyStrong'}
         color={color}
         numberOfLines={isPill ? 1 : undefined}
+        maxFontSizeMultiplier={isPill ? 1.3 : 2}
         style={styles.value}
       >
         {valueLabel}
@@ -51,8 +52,6 @@ export function SelectTrigger({ variant, label, valueLabel }: SelectTriggerProps
 
 const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: 48, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  rowLabel: { maxWidth: '45%' },
-  rowValue: { flex: 1 },
   pill: {
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 14,
