@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { LogAdditionSheet, type LogRequest } from '../../components/dosing/LogAdditionSheet';
 import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
@@ -93,7 +94,9 @@ export function PlanView({
         title="Never mix acid and chlorine"
         message="Follow the label, keep the pump running, brush, then retest."
       />
-      <PlanInputs editablePlan={editablePlan} reading={reading} />
+      <Deferred>
+        <PlanInputs editablePlan={editablePlan} reading={reading} />
+      </Deferred>
       {!canLog && <Footnote>You have read-only access, so you can’t log additions.</Footnote>}
       <LogAdditionSheet sheet={logSheet} pool={pool} readingId={reading.id} units={units} />
     </CorrectionsFrame>

@@ -1,5 +1,6 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import type { LogRequest } from '../../components/dosing/LogAdditionSheet';
 import { useSheetState } from '../../hooks/useSheetState';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -15,6 +16,7 @@ import { StepMenu } from './StepMenu';
 import type { EditablePlan } from './usePlan';
 import { WaitRow } from './WaitRow';
 
+const VISIBLE_STEP_COUNT = 2;
 const MINIMUM_DOSE_NOTE =
   'This includes the chlorine dose at the top. If you add that one first, log it, and this step is recalculated.';
 
@@ -67,7 +69,7 @@ export function PlannedSteps({
         const waitText = describeWaitBefore(step, steps[index - 1], stepNumber, timeContext);
         const isChlorine = step.id === 'raiseFc' || step.id === 'breakpoint';
         return (
-          <Fragment key={step.id}>
+          <Deferred key={step.id} isImmediate={index < VISIBLE_STEP_COUNT}>
             {waitText !== null && <WaitRow text={waitText} isUrgent={index === 0} />}
             <PlannedStepCard
               step={step}
@@ -77,7 +79,7 @@ export function PlannedSteps({
               logButton={renderLogButton(step, index)}
               onOpenMenu={() => menu.open(step)}
             />
-          </Fragment>
+          </Deferred>
         );
       })}
       {lastStep?.requiresRetest && <WaitRow text={describeRetest(lastStep)} />}

@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -18,6 +19,8 @@ import { selectEffectiveRole, selectPools, selectProperty, selectRole } from '..
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import type { PropertiesScreenProps } from '../navigation/routes';
 import { LeavePropertyRow } from './LeavePropertyRow';
+
+const VISIBLE_CARD_COUNT = 3;
 
 export function PropertyDetailScreen({
   navigation,
@@ -52,13 +55,14 @@ export function PropertyDetailScreen({
       }
     >
       <SyncBanner />
-      {pools.map(({ id: poolId }) => (
-        <PoolCard
-          key={poolId}
-          poolId={poolId}
-          onOpen={() => navigation.navigate('PoolDetail', { poolId })}
-          onLogReading={() => navigation.navigate('ReadingEntry', { poolId })}
-        />
+      {pools.map(({ id: poolId }, index) => (
+        <Deferred key={poolId} isImmediate={index < VISIBLE_CARD_COUNT}>
+          <PoolCard
+            poolId={poolId}
+            onOpen={() => navigation.navigate('PoolDetail', { poolId })}
+            onLogReading={() => navigation.navigate('ReadingEntry', { poolId })}
+          />
+        </Deferred>
       ))}
       {pools.length === 0 && (
         <EmptyState

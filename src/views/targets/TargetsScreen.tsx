@@ -4,6 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { Footnote } from '../../components/Footnote';
 import { PoolGate } from '../../components/PoolGate';
 import { SaveFooter } from '../../components/SaveFooter';
@@ -26,6 +27,7 @@ import type { RootScreenProps } from '../navigation/routes';
 import { TargetCard } from './TargetCard';
 
 const TITLE = 'Targets';
+const VISIBLE_CARD_COUNT = 5;
 
 export function TargetsScreen({ route }: RootScreenProps<'Targets'>): ReactElement {
   return (
@@ -79,16 +81,17 @@ function TargetsForm({ pool, units, ranges }: PoolContext): ReactElement {
         A value outside its range is flagged, and corrections aim for the ideal. Clear all three to have no
         target.
       </Footnote>
-      {parameterIds.map((parameterId) => (
-        <TargetCard
-          key={parameterId}
-          parameterId={parameterId}
-          units={formContext.units}
-          texts={formik.values[parameterId]}
-          errors={formik.submitCount > 0 ? formik.errors[parameterId] : undefined}
-          onChange={formik.setFieldValue}
-          registerInput={registerInput}
-        />
+      {parameterIds.map((parameterId, index) => (
+        <Deferred key={parameterId} isImmediate={index < VISIBLE_CARD_COUNT}>
+          <TargetCard
+            parameterId={parameterId}
+            units={formContext.units}
+            texts={formik.values[parameterId]}
+            errors={formik.submitCount > 0 ? formik.errors[parameterId] : undefined}
+            onChange={formik.setFieldValue}
+            registerInput={registerInput}
+          />
+        </Deferred>
       ))}
       <Button
         label="Use the usual targets"
