@@ -1,4 +1,4 @@
-import type { Session } from '../../src/utils/api/types';
+import type { Session, User } from '../../src/utils/api/types';
 import { HttpError, type Route, type RouteRequest } from './routing';
 import { type FakeState, type FakeUser, getOrCreateUser } from './state';
 
@@ -79,6 +79,11 @@ function revokeSession({ sessionsByToken }: FakeState, { body }: RefreshRequest)
   }
 }
 
+function updateDefaultUnits({ body, getUser }: RouteRequest<Pick<User, 'defaultUnits'>>): User {
+  const { id, email, displayName, defaultUnits } = Object.assign(getUser(), body);
+  return { id, email, displayName, defaultUnits };
+}
+
 export function createAuthRoutes(state: FakeState): Route[] {
   return [
     { method: 'GET', path: '/health', handle: () => ({ status: 'ok' }) },
@@ -87,5 +92,6 @@ export function createAuthRoutes(state: FakeState): Route[] {
     { method: 'POST', path: '/auth/verify', handle: (request) => verifyCode(state, request) },
     { method: 'POST', path: '/auth/refresh', handle: (request) => refreshSession(state, request) },
     { method: 'POST', path: '/auth/signout', handle: (request) => revokeSession(state, request) },
+    { method: 'PATCH', path: '/account/units', handle: updateDefaultUnits },
   ];
 }

@@ -88,6 +88,7 @@ export function getOrCreateUser({ database }: FakeState, address: string): FakeU
     id: crypto.randomUUID(),
     email,
     displayName: '',
+    defaultUnits: null,
     entitlement: FREE_ENTITLEMENT,
   };
   database.usersByEmail.set(email, user);

@@ -35,6 +35,7 @@ PROTECTED_ROUTES = {
     "PATCH /memberships/<membership_id>": OWNER_ONLY,
     "DELETE /memberships/<membership_id>": OWNER_ONLY,
     "PATCH /account": SIGNED_IN,
+    "PATCH /account/units": SIGNED_IN,
     "GET /account/deletion": SIGNED_IN,
     "POST /account/deletion/code": SIGNED_IN,
     # A session is not enough for these two: they are refused without a valid code or receipt.
@@ -165,6 +166,7 @@ def test_protected_route_returns_the_expected_status_to_each_caller(
         "email": "staff@example.com",
         "role": "viewer",
         "displayName": "Pool staff",
+        "defaultUnits": "metric",
         "code": "000000",
         "requestId": uuid4(),
         "store": "apple",

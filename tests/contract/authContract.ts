@@ -31,6 +31,18 @@ export function describeAuthContract(getServer: () => ContractServer): void {
     expect(buildTokens(session, 0).accessExpiresAtMs).toBeGreaterThan(60_000);
   });
 
+  it('answers a change of the default units with the updated user', async () => {
+    const { accessToken, user } = await createSession(getServer(), createEmail());
+    const request = {
+      body: { defaultUnits: 'metric' },
+      headers: { Authorization: `Bearer ${accessToken}` },
+    } as const;
+
+    const updatedUser = await getResponseData(createClient(getServer()).PATCH('/account/units', request));
+
+    expect(updatedUser).toEqual({ ...user, defaultUnits: 'metric' });
+  });
+
   it('refuses a wrong code, and a code that was used', async () => {
     const api = createClient(getServer());
     const email = createEmail();

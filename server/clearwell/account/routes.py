@@ -1,7 +1,7 @@
 from flask import Blueprint
 
 from clearwell.account.deletion import DELETE_ACCOUNT, delete_account
-from clearwell.account.schemas import DeletionRequest, DeletionSummary, ProfileRequest
+from clearwell.account.schemas import DeletionRequest, DeletionSummary, ProfileRequest, UnitsRequest
 from clearwell.account.summary import build_deletion_summary
 from clearwell.api.route import route
 from clearwell.auth.codes import consume_code, send_code
@@ -16,6 +16,14 @@ blueprint = Blueprint("account", __name__)
 def update_profile(user: User, body: ProfileRequest) -> UserProfile:
     """Sets the name that other members see."""
     user.display_name = body.display_name
+    notify_account_changed(user.id)
+    return UserProfile.model_validate(user)
+
+
+@route(blueprint, "PATCH", "/account/units")
+def update_default_units(user: User, body: UnitsRequest) -> UserProfile:
+    """Sets the unit system of the Calculator and of new properties."""
+    user.default_units = body.default_units
     notify_account_changed(user.id)
     return UserProfile.model_validate(user)
 

@@ -6,6 +6,7 @@ from pydantic import AfterValidator
 from clearwell.api.schema import Name, Schema
 from clearwell.auth.models import Store
 from clearwell.auth.schemas import SixDigitCode
+from clearwell.records.types import UnitSystem
 
 
 def _collapse_white_space(text: str) -> str:
@@ -17,6 +18,10 @@ DisplayName = Annotated[Name, AfterValidator(_collapse_white_space)]
 
 class ProfileRequest(Schema):
     display_name: DisplayName
+
+
+class UnitsRequest(Schema):
+    default_units: UnitSystem
 
 
 class DeletionRequest(Schema):

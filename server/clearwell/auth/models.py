@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clearwell.database import Base
+from clearwell.records.types import UnitSystem
 
 Store = Literal["apple", "google"]
 
@@ -18,6 +19,7 @@ class User(Base):
     email: Mapped[str] = mapped_column(unique=True)
     # Empty until the user chooses one.
     display_name: Mapped[str] = mapped_column(default="")
+    default_units: Mapped[UnitSystem | None]
     created_at: Mapped[datetime]
 
     pro_until: Mapped[datetime | None]

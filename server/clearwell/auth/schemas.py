@@ -5,6 +5,7 @@ from pydantic import Field
 
 from clearwell.api.schema import EmailAddress, Instant, Schema, StorableText
 from clearwell.auth.models import Store
+from clearwell.records.types import UnitSystem
 
 SixDigitCode = Annotated[str, Field(pattern=r"^[0-9]{6}$")]
 
@@ -32,6 +33,8 @@ class UserProfile(Schema):
     email: str
     display_name: str
     """Empty until the user chooses one."""
+    default_units: UnitSystem | None
+    """Null until the user chooses. Each phone then follows its region."""
 
 
 class Entitlement(Schema):

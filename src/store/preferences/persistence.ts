@@ -24,7 +24,7 @@ import {
   type PersistedPreferences,
   preferencesReducer,
   type PreferencesState,
-  unitSystemChanged,
+  regionDetected,
 } from './slice';
 
 const FORMAT_VERSION = 1;
@@ -40,6 +40,7 @@ const isPersistedPreferences = hasShape<PersistedPreferences>({
       areRemindersEnabled: isBoolean,
       retestReminders: isDictionaryOf(isNullOr(isNumber)),
       selectedPoolId: isNullOr(isString),
+      pendingUnitSystem: isNullOr(isString),
     }),
   ),
 });
@@ -76,7 +77,7 @@ export function createPreferencesPersistence({ keyValueStorage, locale }: Platfo
   async function startPersisting(store: Store): Promise<void> {
     storedState = (await getStoredState(config)) as PersistedState;
     if (!storedState) {
-      store.dispatch(unitSystemChanged(locale.getUnitSystem()));
+      store.dispatch(regionDetected(locale.getUnitSystem()));
     } else if (!isPersistedPreferences(storedState)) {
       throw new StorageError('The stored preferences do not match their schema');
     }

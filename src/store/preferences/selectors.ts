@@ -13,7 +13,10 @@ function selectAccount({ preferences }: RootState): AccountPreferences {
   return preferences.byUserId[preferences.userId ?? ''] ?? DEFAULT_ACCOUNT_PREFERENCES;
 }
 
-export const selectUnitSystem = (state: RootState): UnitSystem => state.preferences.unitSystem;
+export const selectPendingUnitSystem = (state: RootState): UnitSystem | null =>
+  selectAccount(state).pendingUnitSystem;
+export const selectUnitSystem = (state: RootState): UnitSystem =>
+  selectPendingUnitSystem(state) ?? state.session.user?.defaultUnits ?? state.preferences.unitSystem;
 export const selectHasSeenSafetyNotes = (state: RootState): boolean => state.preferences.hasSeenSafetyNotes;
 export const selectInitials = (state: RootState): string => selectAccount(state).initials;
 export const selectAreRemindersEnabled = (state: RootState): boolean =>

@@ -16,9 +16,12 @@ export interface AccountPreferences {
   /** Epoch milliseconds by pool id. */
   retestReminders: Record<string, number>;
   selectedPoolId: string | null;
+  /** A choice that the server has not stored yet. */
+  pendingUnitSystem: UnitSystem | null;
 }
 
 export interface PersistedPreferences {
+  /** Applies to an account that has not chosen one. */
   unitSystem: UnitSystem;
   byUserId: Record<string, AccountPreferences>;
 }
@@ -36,6 +39,7 @@ export const DEFAULT_ACCOUNT_PREFERENCES: AccountPreferences = {
   areRemindersEnabled: false,
   retestReminders: {},
   selectedPoolId: null,
+  pendingUnitSystem: null,
 };
 
 const initialState: PreferencesState = {
@@ -59,9 +63,18 @@ const slice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    unitSystemChanged(state, action: PayloadAction<UnitSystem>) {
+    regionDetected(state, action: PayloadAction<UnitSystem>) {
       state.unitSystem = action.payload;
     },
+    unitSystemChanged: reduceAccount((account, units: UnitSystem) => {
+      account.pendingUnitSystem = units;
+    }),
+    // A choice that was made during the request stays pending.
+    unitSystemPushed: reduceAccount((account, units: UnitSystem) => {
+      if (account.pendingUnitSystem === units) {
+        account.pendingUnitSystem = null;
+      }
+    }),
     safetyNotesAcknowledged(state) {
       state.hasSeenSafetyNotes = true;
     },
@@ -125,8 +138,10 @@ export const {
   poolSelected,
   productChosen,
   productStrengthChanged,
+  regionDetected,
   remindersToggled,
   retestReminderSet,
   safetyNotesAcknowledged,
   unitSystemChanged,
+  unitSystemPushed,
 } = slice.actions;

@@ -2,6 +2,7 @@ import { getResponseData } from '../../utils/api/client';
 import { ApiError, hasHttpStatus } from '../../utils/api/errors';
 import { REQUEST_TIMEOUT_MS } from '../../utils/api/transport';
 import type { ServerStatus } from '../../utils/api/types';
+import { pushUnitSystem } from '../preferences/thunks';
 import { saveProfile } from '../session/accountThunks';
 import type { AccountDatabase } from '../storage/AccountDatabase';
 import { updateAccountState } from '../storage/accountState';
@@ -88,6 +89,7 @@ function exchangeChanges(database: AccountDatabase): AppThunk<Promise<void>> {
     // A keychain that is locked or failing must not keep readings from the server.
     await dispatch(saveProfile(status)).catch(() => undefined);
     await syncProperties(context, listDuePropertyIds(getState().sync, status));
+    await dispatch(pushUnitSystem());
     const lastSyncedAt = new Date(clock.now() + offsetMs).toISOString();
     await database.transact((transaction) => updateAccountState(transaction, () => ({ lastSyncedAt })));
   };

@@ -27,7 +27,12 @@ export interface StoredSession extends Profile {
 }
 
 const isStoredSession = hasShape<StoredSession>({
-  user: hasShape<User>({ id: isString, email: isString, displayName: isString }),
+  user: hasShape<User>({
+    id: isString,
+    email: isString,
+    displayName: isString,
+    defaultUnits: isNullOr(isString),
+  }),
   entitlement: hasShape<Entitlement>({
     proUntil: isNullOr(isString),
     seatLimit: isNumber,

@@ -10,6 +10,7 @@ import { unitSystemChanged } from '../../store/preferences/slice';
 import { saveProperty } from '../../store/records/propertyThunks';
 import { selectProperties } from '../../store/records/selectors';
 import { selectUser } from '../../store/session/selectors';
+import { runSync } from '../../store/sync/thunks';
 import type { UnitSystem } from '../../utils/records/types';
 import { formatCount, formatList } from '../../utils/text';
 
@@ -24,6 +25,7 @@ export function UnitsSection(): ReactElement {
 
   const changeUnits = useAsyncAction(async (units: UnitSystem) => {
     dispatch(unitSystemChanged(units));
+    void dispatch(runSync());
     const ownProperties = properties.filter(
       (property) => property.ownerId === userId && property.units !== units,
     );

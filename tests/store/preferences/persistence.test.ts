@@ -6,6 +6,7 @@ import {
 import {
   productStrengthChanged,
   safetyNotesAcknowledged,
+  regionDetected,
   unitSystemChanged,
 } from '../../../src/store/preferences/slice';
 import { retryStorage } from '../../../src/store/session/thunks';
@@ -38,7 +39,7 @@ it('does not replace preferences by defaults after a failed read', async () => {
   const device = await createDeviceWithPreferences();
   device.platform.disk.failAccess('read', 'preferences');
   const { store } = await restartApp(device);
-  store.dispatch(unitSystemChanged('us'));
+  store.dispatch(regionDetected('us'));
   device.platform.disk.repair();
 
   await store.dispatch(retryStorage());
